@@ -1,0 +1,40 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+// China has kept UTC+8 without daylight saving since 1991, so no zone database is needed.
+const OFFSET = 8 * HOUR;
+
+const wallText = (instant: number) => new Date(instant + OFFSET).toISOString();
+
+/** Counts Beijing days, for comparing two instants without making text. */
+export const dayNumber = (instant: number): number => Math.floor((instant + OFFSET) / DAY);
+
+export const startOfDay = (instant: number): number => dayNumber(instant) * DAY - OFFSET;
+
+/** Milliseconds since midnight in Beijing. */
+export const timeOfDay = (instant: number): number => instant - startOfDay(instant);
+
+/** A time of day, comparable with `timeOfDay`. */
+export const hm = (hours: number, minutes: number): number => hours * HOUR + minutes * MINUTE;
+
+/** `2026-03-02` */
+export const beijingDate = (instant: number): string => wallText(instant).slice(0, 10);
+
+/** `10:05` */
+export const beijingMinute = (instant: number): string => wallText(instant).slice(11, 16);
+
+/** `10:05:30` */
+export const beijingSecond = (instant: number): string => wallText(instant).slice(11, 19);
+
+/** `2026-03-02T10:05:30+08:00`, with milliseconds where there are any. */
+export const beijingIso = (instant: number): string =>
+  wallText(instant).replace(/(\.000)?Z$/, '+08:00');
+
+/** The instant of a time of day on a Beijing date. */
+export const instantOn = (date: string, sinceMidnight = 0): number =>
+  Date.parse(date) - OFFSET + sinceMidnight;
+
+/** 0 is Sunday. */
+export const weekday = (instant: number): number => (dayNumber(instant) + 4) % 7;

@@ -1,0 +1,4 @@
+export * from './beijingTime';
+export * from './quietHours';
+export * from './sessions';
+export * from './tradingDays';

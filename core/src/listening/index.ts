@@ -1,0 +1,2 @@
+export type * from './host';
+export * from './memory';

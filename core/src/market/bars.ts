@@ -1,0 +1,46 @@
+import { beijingDate, previousTradingDay } from '../calendar';
+import type { Amendments, Bar, Quote } from '../model';
+import { roundToTick, toMills } from './prices';
+
+export const scaleBar = (bar: Bar, factor: number): Bar => ({
+  ...bar,
+  open: bar.open * factor,
+  high: bar.high * factor,
+  low: bar.low * factor,
+  close: bar.close * factor,
+});
+
+/** The completed bars before a quote's day, on that day's price scale. */
+export interface History {
+  bars: readonly Bar[];
+  /** The previous close over the last bar's close: 1 unless the stock went ex-dividend today. */
+  factor: number;
+  /** Days are missing at the end, so no level may be taken from the bars, and `bars` is empty. */
+  outdated: boolean;
+}
+
+/**
+ * Takes bars as `/bars` serves them, oldest first. A last close that is not the quote's previous
+ * close means an ex-dividend day if that bar is the previous trading day's, and missing days if not.
+ */
+export function historyBefore(
+  quote: Quote,
+  served: readonly Bar[],
+  amendments?: Amendments,
+): History {
+  const stamped = Date.parse(quote.time);
+  const today = beijingDate(stamped);
+  // Some sources pad a suspension with flat bars of no volume.
+  const bars = served.filter((bar) => bar.date < today && (bar.volume > 0 || bar.high > bar.low));
+  const last = bars.at(-1);
+  const inTicks = (price: number) => toMills(roundToTick(quote, price));
+  if (!last || !quote.prevClose || inTicks(last.close) === inTicks(quote.prevClose)) {
+    return { bars, factor: 1, outdated: false };
+  }
+  const yesterday = beijingDate(previousTradingDay(stamped, amendments));
+  if (last.date < yesterday && !served.some((bar) => bar.date === yesterday)) {
+    return { bars: [], factor: 1, outdated: true };
+  }
+  const factor = quote.prevClose / last.close;
+  return { bars: bars.map((bar) => scaleBar(bar, factor)), factor, outdated: false };
+}

@@ -1,0 +1,4 @@
+export * from './bars';
+export * from './identity';
+export * from './limits';
+export * from './prices';

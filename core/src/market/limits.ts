@@ -1,0 +1,71 @@
+import type { Direction, Quote, StockId } from '../model';
+import { boardOf, tidyName } from './identity';
+import { fromMills, tickMills, toMills } from './prices';
+
+export interface Limits {
+  up: number;
+  down: number;
+  /** False where the rate is a guess: enough for a hint, never for saying 涨停 or 跌停. */
+  certain: boolean;
+}
+
+type NamedStock = StockId & { name?: string | undefined };
+
+/** The daily limit in percent, or undefined for an index and for a listing's first days. */
+export function limitRate(stock: NamedStock): { percent: number; certain: boolean } | undefined {
+  const name = tidyName(stock.name ?? '');
+  const board = boardOf(stock);
+  if (board === 'index' || /^[NC]\p{Script=Han}/u.test(name)) return undefined;
+  if (board === 'beijing') return { percent: 30, certain: true };
+  if (board === 'star' || board === 'chinext') return { percent: 20, certain: true };
+  // A fund's limit follows what it holds, and the rate for risk-flagged stocks changed in 2026.
+  if (board === 'fund') return { percent: 10, certain: false };
+  if (/^(\*?ST|S(?![A-Z])|S\*?ST)/.test(name)) return { percent: 5, certain: false };
+  return { percent: 10, certain: true };
+}
+
+/** Half-up to the tick and at least one tick away. Beijing rounds inward. */
+export function computeLimits(stock: NamedStock, prevClose: number): Limits | undefined {
+  const rate = limitRate(stock);
+  if (!rate) return undefined;
+  const tick = tickMills(stock);
+  const base = Math.round(toMills(prevClose) / tick);
+  const inward = stock.market === 'BJ';
+  const up = (inward ? Math.floor : Math.round)((base * (100 + rate.percent)) / 100);
+  const down = (inward ? Math.ceil : Math.round)((base * (100 - rate.percent)) / 100);
+  return {
+    up: fromMills(Math.max(up, base + 1) * tick),
+    down: fromMills(Math.min(down, base - 1) * tick),
+    certain: rate.certain,
+  };
+}
+
+// Feeds mark a day without limits by sending 0 or a huge number.
+const NO_LIMIT_FROM = 10_000;
+
+/** The feed's limits win. A computed pair that today's trades have passed is dropped. */
+export function limitsOf(quote: Quote, name = quote.name): Limits | undefined {
+  const { limitUp, limitDown, prevClose, price } = quote;
+  if (limitUp === 0 || (limitUp ?? 0) >= NO_LIMIT_FROM) return undefined;
+  if (limitUp && limitDown) return { up: limitUp, down: limitDown, certain: true };
+  const computed = prevClose
+    ? computeLimits({ code: quote.code, market: quote.market, name }, prevClose)
+    : undefined;
+  if (!computed) return undefined;
+  const up = limitUp ?? computed.up;
+  const down = limitDown || computed.down;
+  const passed = [price, quote.high, quote.low].some(
+    (traded) => traded && (toMills(traded) > toMills(up) || toMills(traded) < toMills(down)),
+  );
+  return passed ? undefined : { up, down, certain: computed.certain };
+}
+
+/** Which limit the price stands at, where that limit is certain. */
+export function limitReached(quote: Quote, name = quote.name): Direction | undefined {
+  const price = toMills(quote.price);
+  const limits = limitsOf(quote, name);
+  const certain = limits?.certain ? limits : undefined;
+  const [up, down] = [quote.limitUp || certain?.up, quote.limitDown || certain?.down];
+  if (up && price === toMills(up)) return 'up';
+  return down && price === toMills(down) ? 'down' : undefined;
+}

@@ -1,0 +1,51 @@
+import { AUCTION_MATCHES, dayNumber, LAST_PRINT_BEFORE, timeOfDay } from '../calendar';
+import type { Quote, StockId } from '../model';
+import { boardOf } from './identity';
+
+/** Prices compare as whole thousandths of a yuan, the finest tick, and never as floats. */
+export const toMills = (price: number): number => Math.round(price * 1000);
+
+export const fromMills = (mills: number): number => mills / 1000;
+
+export const priceDecimals = (stock: StockId): 2 | 3 => (boardOf(stock) === 'fund' ? 3 : 2);
+
+export const tickMills = (stock: StockId): number => (priceDecimals(stock) === 3 ? 1 : 10);
+
+/** Rounds half away from zero, so that 1.005 gives 1.01 although its float is a hair less. */
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  const rounded = Math.round(Math.abs(value) * scale * (1 + Number.EPSILON * 4)) / scale;
+  return value < 0 && rounded > 0 ? -rounded : rounded;
+}
+
+export const roundToTick = (stock: StockId, price: number): number =>
+  roundTo(price, priceDecimals(stock));
+
+/** The change from the previous close, in yuan and in percent to two decimals. */
+export function changeOf({
+  price,
+  prevClose,
+}: Pick<Quote, 'price' | 'prevClose'>): { change: number; changePct: number } | undefined {
+  if (!price || !prevClose) return undefined;
+  const moved = toMills(price) - toMills(prevClose);
+  return { change: fromMills(moved), changePct: roundTo((moved * 100) / toMills(prevClose), 2) };
+}
+
+/** A price, open or volume of 0 means that nothing has traded. An unknown one does not. */
+export const hasTraded = (quote: Quote): boolean =>
+  quote.price > 0 && quote.open !== 0 && quote.volume !== 0;
+
+export const isOfToday = (quote: Quote, now: number): boolean =>
+  dayNumber(Date.parse(quote.time)) === dayNumber(now);
+
+/** A real trade of today, from the 09:25 match to the closing print. Only these are judged. */
+export function isTradeOfToday(quote: Quote, now: number): boolean {
+  const stamped = Date.parse(quote.time);
+  const time = timeOfDay(stamped);
+  return (
+    dayNumber(stamped) === dayNumber(now) &&
+    time >= AUCTION_MATCHES &&
+    time < LAST_PRINT_BEFORE &&
+    hasTraded(quote)
+  );
+}
