@@ -1,0 +1,88 @@
+import { dayNumber } from '../calendar';
+import { historyBefore, roundToTick, toMills, type History } from '../market';
+import type { Amendments, Bar, Direction, Quote, StockId } from '../model';
+import { foldBars, stepOscillators, type Folded, type Oscillators } from './oscillators';
+
+/** Enough for the 250-day levels, with room for today's bar and suspended days. */
+export const BARS_WANTED = 260;
+
+/** One stock's levels for one day, from the completed bars before it. Each is worked out once. */
+export class DayLevels {
+  readonly history: History;
+  private readonly stock: StockId;
+  private readonly day: number;
+  private readonly prevClose: number | undefined;
+  private readonly highs = new Map<number, number>();
+  private readonly lows = new Map<number, number>();
+  private readonly averages = new Map<number, number>();
+  private foldedBars?: Folded;
+
+  constructor(quote: Quote, served: readonly Bar[], amendments?: Amendments) {
+    this.stock = { code: quote.code, market: quote.market };
+    this.day = dayNumber(Date.parse(quote.time));
+    this.prevClose = quote.prevClose;
+    this.history = historyBefore(quote, served, amendments);
+  }
+
+  /** Whether these levels hold for a quote of the day that `now` falls on. */
+  fits(quote: Quote, now: number): boolean {
+    return quote.prevClose === this.prevClose && dayNumber(now) === this.day;
+  }
+
+  /** The highest high or lowest low of the last `days` bars, in mills. Undefined with fewer bars. */
+  extreme(direction: Direction, days: number): number | undefined {
+    const known = direction === 'up' ? this.highs : this.lows;
+    return (
+      known.get(days) ??
+      this.workOut(known, days, (bars) =>
+        direction === 'up'
+          ? this.inMills(Math.max(...bars.map((bar) => bar.high)))
+          : this.inMills(Math.min(...bars.map((bar) => bar.low))),
+      )
+    );
+  }
+
+  /** The mean close of the last `period` bars, in mills and not rounded. */
+  average(period: number): number | undefined {
+    return (
+      this.averages.get(period) ??
+      this.workOut(
+        this.averages,
+        period,
+        (bars) => bars.reduce((sum, bar) => sum + this.inMills(bar.close), 0) / period,
+      )
+    );
+  }
+
+  /** The last completed close, in mills. */
+  get lastClose(): number | undefined {
+    const last = this.history.bars.at(-1);
+    return last && this.inMills(last.close);
+  }
+
+  /** Yesterday's finished MACD, KDJ and RSI. */
+  get folded(): Folded | undefined {
+    return (this.foldedBars ??= foldBars(this.history.bars));
+  }
+
+  /** MACD, KDJ and RSI with the quote as today's bar. */
+  oscillatorsAt({ price, high, low }: Quote): Oscillators | undefined {
+    const today = {
+      close: price,
+      high: Math.max(high ?? 0, price),
+      low: Math.min(low || price, price),
+    };
+    return this.folded && stepOscillators(this.folded, today);
+  }
+
+  private inMills(price: number): number {
+    return toMills(roundToTick(this.stock, price));
+  }
+
+  private workOut(known: Map<number, number>, count: number, measure: (bars: Bar[]) => number) {
+    if (this.history.bars.length < count) return undefined;
+    const level = measure(this.history.bars.slice(-count));
+    known.set(count, level);
+    return level;
+  }
+}

@@ -1,0 +1,3 @@
+export * from './dayLevels';
+export * from './movingAverage';
+export * from './oscillators';

@@ -1,0 +1,112 @@
+import type { Bar } from '../model';
+
+type Range = Pick<Bar, 'high' | 'low' | 'close'>;
+
+const KDJ_WINDOW = 9;
+
+/** MACD(12,26,9), KDJ(9,3,3) and RSI(6) after one bar, with what the next bar needs. */
+export interface Oscillators {
+  dif: number;
+  dea: number;
+  /** The histogram, doubled as Chinese terminals draw it. */
+  macd: number;
+  k: number;
+  d: number;
+  j: number;
+  rsi: number;
+  close: number;
+  fast: number;
+  slow: number;
+  meanGain: number;
+  meanMove: number;
+}
+
+/** Completed bars folded once, so that each quote costs one step. */
+export interface Folded {
+  count: number;
+  last: Oscillators;
+  /** The range of the bars that share KDJ's window with the next one. */
+  high: number;
+  low: number;
+}
+
+/** The bars that each indicator needs before it gives a value or an event. */
+export const WARM_UP = { macd: 26, kdj: 9, rsi: 7 } as const;
+
+const toward = (mean: number, value: number, weight: number) => mean + (value - mean) * weight;
+
+function first({ high, low, close }: Range): Oscillators {
+  const k = high > low ? (100 * (close - low)) / (high - low) : 50;
+  return {
+    dif: 0,
+    dea: 0,
+    macd: 0,
+    k,
+    d: k,
+    j: k,
+    rsi: 50,
+    close,
+    fast: close,
+    slow: close,
+    meanGain: 0,
+    meanMove: 0,
+  };
+}
+
+// Every mean starts at its first value. A flat range keeps K, D and RSI, since 0/0 would poison them.
+function next(
+  last: Oscillators,
+  count: number,
+  close: number,
+  high: number,
+  low: number,
+): Oscillators {
+  const fast = toward(last.fast, close, 2 / 13);
+  const slow = toward(last.slow, close, 2 / 27);
+  const dif = fast - slow;
+  const dea = toward(last.dea, dif, 2 / 10);
+  const k = high > low ? toward(last.k, (100 * (close - low)) / (high - low), 1 / 3) : last.k;
+  const d = high > low ? toward(last.d, k, 1 / 3) : last.d;
+  const move = close - last.close;
+  const weight = count === 1 ? 1 : 1 / 6;
+  const meanGain = toward(last.meanGain, Math.max(move, 0), weight);
+  const meanMove = toward(last.meanMove, Math.abs(move), weight);
+  const rsi = meanMove > 1e-12 ? (100 * meanGain) / meanMove : last.rsi;
+  return {
+    dif,
+    dea,
+    macd: 2 * (dif - dea),
+    k,
+    d,
+    j: 3 * k - 2 * d,
+    rsi,
+    close,
+    fast,
+    slow,
+    meanGain,
+    meanMove,
+  };
+}
+
+/** The values with today's unfinished bar added. Nothing is appended, so it can be called per quote. */
+export const stepOscillators = ({ count, last, high, low }: Folded, today: Range): Oscillators =>
+  next(last, count, today.close, Math.max(high, today.high), Math.min(low, today.low));
+
+export function foldBars(bars: readonly Range[]): Folded | undefined {
+  let folded: Folded | undefined;
+  bars.forEach((bar, index) => {
+    let { high, low } = bar;
+    for (let back = 1; back < KDJ_WINDOW - 1 && back <= index; back++) {
+      const earlier = bars[index - back] ?? bar;
+      high = Math.max(high, earlier.high);
+      low = Math.min(low, earlier.low);
+    }
+    folded = {
+      count: index + 1,
+      last: folded ? stepOscillators(folded, bar) : first(bar),
+      high,
+      low,
+    };
+  });
+  return folded;
+}
