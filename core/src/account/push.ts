@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { localMinuteIn } from '../calendar';
+import { idSchema, instantSchema, languageSchema, logEntrySchema } from '../model';
+
+function isTimeZone(name: string): boolean {
+  try {
+    localMinuteIn(name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** The body of `PUT /push-token`. Whoever knows the token can read the pushes, so it is random. */
+export const deviceSchema = z.object({
+  token: z.string().regex(/^[\w-]{16,64}$/, 'A token is 16 to 64 letters, digits, - or _'),
+  timeZone: z.string().max(64).refine(isTimeZone, 'Not an IANA time zone').default('Asia/Shanghai'),
+  language: languageSchema.default('zh-Hans'),
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+/** How this server reaches the device. Only `ntfy` reaches an app that is closed. */
+export const pushRouteSchema = z.object({
+  sender: z.enum(['local', 'ntfy']),
+  subscribeUrl: z.url({ protocol: /^https?$/ }).optional(),
+});
+export type PushRoute = z.infer<typeof pushRouteSchema>;
+
+/** The body of `POST /triggers`: triggers that this device has told its user about. */
+export const triggerReportSchema = z
+  .array(z.object({ id: z.string().regex(/^\P{C}{1,200}$/u) }))
+  .max(500);
+
+/** A row of `GET /triggers`: what the server saw happen, as a row for the Event Log. */
+export const servedTriggerSchema = z.object({
+  entry: logEntrySchema,
+  /** The alert's `lastTriggeredAt`. Left out when the alert only needs review. */
+  fired: z.object({ alertId: idSchema, at: instantSchema }).optional(),
+  /** A device reported it, or a push left for this device: it is not to be spoken. */
+  told: z.boolean(),
+});
+export type ServedTrigger = z.infer<typeof servedTriggerSchema>;

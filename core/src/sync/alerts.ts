@@ -1,0 +1,57 @@
+import { keyOf } from '../market';
+import { levelOf, MAX_ALERTS, type Alert } from '../model';
+import { mergeField, mergeRecords, partOf, type Copies, type Merged } from './threeWay';
+
+/** What an alert watches for. Its parts make no sense apart, so they merge as one. */
+export const conditionOf = (alert: Alert): string =>
+  `${keyOf(alert)} ${alert.type} ${levelOf(alert)}`;
+
+const firedAt = ({ lastTriggeredAt }: Alert) => (lastTriggeredAt ? Date.parse(lastTriggeredAt) : 0);
+
+// A spent alert yields to what the user did meanwhile: pausing it, or arming it again.
+const PRECEDENCE: Alert['state'][] = ['TRIGGERED', 'ACTIVE', 'PAUSED'];
+
+function mergeState({ base, local, remote }: Copies<Alert>): Alert['state'] {
+  const moved = (alert: Alert) => alert.state !== base.state || firedAt(alert) !== firedAt(base);
+  if (!moved(local)) return remote.state;
+  if (!moved(remote)) return local.state;
+  return PRECEDENCE.indexOf(local.state) > PRECEDENCE.indexOf(remote.state)
+    ? local.state
+    : remote.state;
+}
+
+function mergeAlert(copies: Copies<Alert>): Alert {
+  const { local, remote } = copies;
+  const conditions = partOf(copies, conditionOf);
+  const { lastTriggeredAt } = firedAt(local) > firedAt(remote) ? local : remote;
+  const repeat = mergeField(copies, 'repeat');
+  // What happened to the old level says nothing about the new one.
+  const merged =
+    conditions.local === conditions.remote
+      ? {
+          ...remote,
+          state: mergeState(copies),
+          basis: mergeField(copies, 'basis'),
+          madeOn: mergeField(copies, 'madeOn') ?? remote.madeOn,
+        }
+      : conditions.local === conditions.base
+        ? remote
+        : local;
+  const state = repeat === 'EVERY' && merged.state === 'TRIGGERED' ? 'ACTIVE' : merged.state;
+  return { ...merged, repeat, state, lastTriggeredAt };
+}
+
+export const mergeAlerts = (copies: Copies<Alert[]>): Merged<Alert[]> =>
+  mergeRecords(copies, {
+    identityOf: (alert) => alert.id,
+    mergeOne: mergeAlert,
+    areTwins: (added, kept) =>
+      conditionOf(added) === conditionOf(kept) &&
+      added.repeat === kept.repeat &&
+      (added.madeOn ?? kept.madeOn) === kept.madeOn,
+    joinTwins: (added, kept) =>
+      added.state === 'ACTIVE' && kept.state !== 'ACTIVE'
+        ? { ...kept, state: 'ACTIVE', basis: added.basis }
+        : kept,
+    limit: MAX_ALERTS,
+  });

@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import {
+  alertsSchema,
+  DEFAULT_SETTINGS,
+  settingsSchema,
+  watchlistSchema,
+  type Alert,
+  type Settings,
+  type WatchItem,
+} from '../model';
+import { mergeAlerts } from './alerts';
+import { mergeSettings } from './settings';
+import type { Copies, Merged } from './threeWay';
+import { mergeWatchlists } from './watchlist';
+
+/** What an account syncs. Each is read and written whole, at `/<kind>`. */
+export interface Documents {
+  watchlist: WatchItem[];
+  alerts: Alert[];
+  settings: Settings;
+}
+export type DocumentKind = keyof Documents;
+export const DOCUMENT_KINDS = ['watchlist', 'alerts', 'settings'] as const;
+
+interface DocumentRules<T> {
+  schema: z.ZodType<T>;
+  /** What a new account holds, and the base of a device's first sync. */
+  blank: T;
+  merge(copies: Copies<T>): Merged<T>;
+}
+
+export const DOCUMENTS: { [Kind in DocumentKind]: DocumentRules<Documents[Kind]> } = {
+  watchlist: { schema: watchlistSchema, blank: [], merge: mergeWatchlists },
+  alerts: { schema: alertsSchema, blank: [], merge: mergeAlerts },
+  settings: {
+    schema: settingsSchema,
+    blank: DEFAULT_SETTINGS,
+    merge: (copies) => ({ value: mergeSettings(copies), leftOut: [] }),
+  },
+};
+
+/** A `PUT` may name itself in this header. A `GET` repeats the last one of that device to land. */
+export const WRITE_ID_HEADER = 'write-id';

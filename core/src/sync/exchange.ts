@@ -1,0 +1,65 @@
+import { DOCUMENTS, type DocumentKind, type Documents } from './documents';
+import { isSame, type Merged } from './threeWay';
+
+/** What a device keeps about one document between syncs. */
+export interface Ledger<T> {
+  /** The server's copy when this device last merged it. */
+  base: T;
+  /** A write that was sent and not answered: it may or may not have landed. */
+  unanswered?: { id: string; value: T };
+}
+
+export interface Fetched<T> {
+  value: T;
+  etag: string;
+  lastWriteId?: string;
+}
+
+export interface Remote<T> {
+  get(): Promise<Fetched<T>>;
+  /** Gives what the server stored, or `stale` if the ETag is no longer the current one. */
+  put(value: T, etag: string, writeId: string): Promise<T | 'stale'>;
+}
+
+export interface Local<T> {
+  read(): { value: T; ledger: Ledger<T> | undefined };
+  /** Takes effect at once, so that no edit can slip between a `read` and it. */
+  write(ledger: Ledger<T>, merged?: Merged<T>): void;
+  /** Resolves when what was written is on disk. */
+  flush(): Promise<void>;
+  newWriteId(): string;
+}
+
+const MAX_ROUNDS = 8;
+
+/** Merges a document with the server's copy until both are the same. */
+export async function exchange<Kind extends DocumentKind>(
+  kind: Kind,
+  local: Local<Documents[Kind]>,
+  remote: Remote<Documents[Kind]>,
+): Promise<void> {
+  const { blank, merge } = DOCUMENTS[kind];
+
+  function absorb(base: Documents[Kind], served: Documents[Kind]) {
+    const merged = merge({ base, local: local.read().value, remote: served });
+    local.write({ base: served }, merged);
+    return merged.value;
+  }
+
+  for (let round = 0; round < MAX_ROUNDS; round += 1) {
+    const { value: served, etag, lastWriteId } = await remote.get();
+    const { base, unanswered } = local.read().ledger ?? { base: blank };
+    const value = absorb(
+      unanswered && unanswered.id === lastWriteId ? unanswered.value : base,
+      served,
+    );
+    if (isSame(value, served)) return;
+
+    const id = local.newWriteId();
+    local.write({ base: served, unanswered: { id, value } });
+    await local.flush();
+    const stored = await remote.put(value, etag, id);
+    if (stored !== 'stale' && isSame(absorb(value, stored), stored)) return;
+  }
+  throw new Error(`The ${kind} kept changing while it was being synced`);
+}

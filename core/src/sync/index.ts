@@ -1,0 +1,4 @@
+export { conditionOf } from './alerts';
+export * from './documents';
+export * from './exchange';
+export { isSame, type Merged } from './threeWay';
