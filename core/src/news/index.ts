@@ -1,0 +1,4 @@
+export { hasMutedWord, mentionedStocks, mentionsIn } from './mentions';
+export { newsSentences } from './newsSentences';
+export { plainText } from './plainText';
+export { isSameStory, storyOf } from './repeats';

@@ -1,0 +1,94 @@
+import type { NewsItem, Tongue } from '../model';
+import { inScript } from '../phrasing/tongues';
+import { clausesOf, gistOf, lettersOf } from './gist';
+import { fitted, splitSentences, trimmed } from './sentences';
+import { isChinese, speakable } from './speakable';
+
+/**
+ * In characters: one spoken piece, the whole item, and the item when its first sentence needs the
+ * room. English takes about three letters for each Chinese character.
+ */
+const CHINESE = { piece: 30, item: 105, stretched: 125 };
+const ENGLISH = { piece: 110, item: 340, stretched: 400 };
+
+const lengthOf = (sentences: readonly string[]): number => sentences.join('').length;
+
+/** The sentence without the opening clauses that the headline has just said. */
+function afterHeadline(sentence: string, headline: string): string {
+  const said = clausesOf(headline).map(gistOf);
+  const whole = said.join('');
+  const clauses = clausesOf(sentence);
+  const gists = clauses.map(gistOf);
+  for (let count = clauses.length; count > 0; count--) {
+    const opening = gists.slice(0, count).join('');
+    if (opening && (opening === whole || opening === said[0])) return clauses.slice(count).join('');
+  }
+  return sentence;
+}
+
+/** Headline and body as whole sentences, with the headline said once. */
+export function storyParts({ title, body }: Pick<NewsItem, 'title' | 'body'>, chinese: boolean) {
+  const limits = chinese ? CHINESE : ENGLISH;
+  const headline = splitSentences(speakable(title, chinese));
+  const sentences = splitSentences(speakable(body, chinese));
+  if (headline.length === 0) return { headline: sentences.slice(0, 1), rest: sentences.slice(1) };
+
+  const letters = lettersOf(headline.join(''));
+  const rest = sentences
+    .filter((sentence) => !headline.some((line) => lettersOf(line) === lettersOf(sentence)))
+    .map((sentence) => afterHeadline(sentence, headline.join('，')))
+    .filter(Boolean);
+
+  // A body that opens with the headline inside a longer sentence takes the headline's place.
+  const [first = ''] = rest;
+  const isInFirst = letters.length > 3 && lettersOf(first).includes(letters);
+  if (!isInFirst) return { headline, rest };
+  return first.length <= limits.stretched
+    ? { headline, lead: [first], rest: rest.slice(1) }
+    : { headline, rest: [] };
+}
+
+/** The opening clauses of a sentence that is too long to be read to its end. */
+function shortened(sentence: string, limit: number): string {
+  let kept = '';
+  for (const clause of clausesOf(sentence).flatMap((long) =>
+    long.length > limit ? fitted(long, limit) : long,
+  )) {
+    if (kept && kept.length + clause.length > limit) break;
+    kept += clause;
+  }
+  return kept;
+}
+
+/** The whole sentences that are read, before they are cut to length. */
+export function readPart(
+  wording: Pick<NewsItem, 'title' | 'body'>,
+  chinese: boolean,
+  headlineOnly: boolean,
+): string[] {
+  const limits = chinese ? CHINESE : ENGLISH;
+  const { headline, lead = headline, rest } = storyParts(wording, chinese);
+  const opening = headlineOnly ? headline : lead;
+  if (lengthOf(opening) > limits.stretched) {
+    return [shortened(opening.map(trimmed).join(chinese ? '，' : ', '), limits.item)];
+  }
+  const read = [...opening];
+  for (const [index, sentence] of (headlineOnly ? [] : rest).entries()) {
+    const room = index === 0 && lead === headline ? limits.stretched : limits.item;
+    if (lengthOf(read) + sentence.length > room) break;
+    read.push(sentence);
+  }
+  return read;
+}
+
+/** What is said for an item, a short sentence at a time. Empty if nothing in it can be said. */
+export function newsSentences(
+  item: NewsItem,
+  { tongue, headlineOnly }: { tongue: Tongue; headlineOnly: boolean },
+): string[] {
+  const own = item.wordings?.[tongue];
+  const chinese = own ? tongue !== 'en' : isChinese(item.title + item.body);
+  return readPart(own ?? item, chinese, headlineOnly)
+    .flatMap((sentence) => fitted(sentence, (chinese ? CHINESE : ENGLISH).piece))
+    .map((piece) => (own ? piece : inScript(piece, tongue)));
+}

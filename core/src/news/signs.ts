@@ -1,0 +1,201 @@
+/** Signs, dates, ranges and units as a newsreader says them. Digits stay digits. */
+
+type Rule = readonly [RegExp, string | ((match: string, ...groups: string[]) => string)];
+
+const applied = (rules: readonly Rule[], text: string): string =>
+  rules.reduce(
+    (said, [pattern, words]) =>
+      typeof words === 'string' ? said.replace(pattern, words) : said.replace(pattern, words),
+    text,
+  );
+
+const UNITS: Record<string, string> = {
+  bp: '个基点',
+  bps: '个基点',
+  BP: '个基点',
+  BPs: '个基点',
+  pct: '个百分点',
+  pcts: '个百分点',
+  GWh: '吉瓦时',
+  MWh: '兆瓦时',
+  kWh: '千瓦时',
+  GW: '吉瓦',
+  MW: '兆瓦',
+  kW: '千瓦',
+  kV: '千伏',
+  km: '公里',
+  mm: '毫米',
+  nm: '纳米',
+  μm: '微米',
+  kg: '公斤',
+  mg: '毫克',
+  ml: '毫升',
+  mL: '毫升',
+  '℃': '摄氏度',
+  '°C': '摄氏度',
+  '°': '度',
+  '㎡': '平方米',
+  'm²': '平方米',
+  'm³': '立方米',
+};
+const CURRENCIES: Record<string, string> = {
+  HK$: '港元',
+  US$: '美元',
+  $: '美元',
+  '¥': '元',
+  '￥': '元',
+  '€': '欧元',
+  '£': '英镑',
+};
+const PERIODS: Record<string, string> = {
+  Q1: '一季度',
+  Q2: '二季度',
+  Q3: '三季度',
+  Q4: '四季度',
+  H1: '上半年',
+  H2: '下半年',
+};
+const ABBREVIATIONS: Record<string, string> = { yoy: '同比', qoq: '环比', mom: '环比', vs: '对' };
+
+const NUMBER = String.raw`\d+(?:\.\d+)?`;
+const SCALE = '[万亿萬億千]{0,2}';
+const DASH = '[-–—~～]{1,2}';
+/** What can end the first half of a range. */
+const RANGE_UNIT = '(?:%|[万亿萬億]?[美港]?元|[万亿萬億年月日时点倍岁天周级度吨股]|季度)';
+const PER =
+  '股|份|吨|噸|桶|盎司|克|千克|公斤|斤|磅|升|瓦|瓦时|千瓦时|兆瓦时|度|平方米|立方米|平米|米|片|颗|只|个|台|辆|件|瓶|箱|张|人|次|手|枚|头|年|月|周|日|天|小时|秒|蒲式耳|加仑|百万英热';
+
+const RISING = /(?:涨|漲|升|增|增长|增加|上调|提高|流入)(?:幅|了|超|逾|约|近|达)?$/;
+const FALLING = /(?:(?<![涨漲])跌|降|减|减少|下滑|下调|回落|亏损|流出)(?:幅|了|超|逾|约|近|达)?$/;
+const COMPARED = /(?:同比|环比|環比)$/;
+/** After these a signed percentage is a level, and calling it a rise or a fall would be untrue. */
+const LEVEL =
+  /(?:[率值为為是至到达達报報于於从從由约約在幅差速长比和与]|预期|预估|预测|ROE|[CP]PI|GDP)[:：]?$/;
+
+function signWord(sign: string, before: string, isPercent: boolean): string {
+  const isMinus = sign !== '+';
+  if ((isMinus ? FALLING : RISING).test(before)) return '';
+  if (COMPARED.test(before)) return isMinus ? '下降' : '增长';
+  if (!isPercent || LEVEL.test(before) || RISING.test(before)) return isMinus ? '负' : '';
+  return isMinus ? '跌' : '涨';
+}
+
+const SIGNED = new RegExp(
+  String.raw`(?<![\d%+]|[A-Za-z](?=.[\d.]+(?![\d.%]))) ?([+-])(?=${NUMBER}(%?))`,
+  'g',
+);
+
+const signsAsWords = (text: string): string =>
+  text.replace(SIGNED, (_, sign: string, percent: string, at: number) => {
+    const before = text.slice(Math.max(0, at - 8), at).replace(/[ (（]$/, '');
+    // 互联网+5G joins two things.
+    if (sign === '+' && !percent && /^ ?\+\d+[A-Za-z]/.test(text.slice(at, at + 8))) return '加';
+    // 歼-20 is a model, where 净利润-20亿 is a loss.
+    if (sign === '-' && !percent && /[歼运直轰苏图米伊尔安星箭号素钴碳氦铀]$/.test(before))
+      return '';
+    return (/\d$/.test(before) ? '，' : '') + signWord(sign, before, percent === '%');
+  });
+
+const SHARED: readonly Rule[] = [
+  [
+    /[０-９Ａ-Ｚａ-ｚ％＋－／＄＆＊＝＜＞]|(?<=[\d０-９])[．：](?=[\d０-９])/g,
+    (wide) => wide.normalize('NFKC'),
+  ],
+  [/−/g, '-'],
+  [/(?<![\d.])\d{1,3}(?:,\d{3})+(?!\d)/g, (grouped) => grouped.replace(/,/g, '')],
+  [/(?<=\d) %/g, '%'],
+];
+
+const CHINESE_BEFORE_SIGNS: readonly Rule[] = [
+  [/(?<!\d)((?:19|20)\d\d)([-/.])(\d\d?)\2(\d\d?)(?!\d)/g, '$1年$3月$4日'],
+  [/(?<![\d.])0(?=\d[月日时])/g, ''],
+  [
+    /(?<![\d:])([01]?\d|2[0-4]):([0-5]\d)(?::[0-5]\d)?(?![\d%]|的?比例)分?/g,
+    (_, hour, minute) => `${Number(hour)}点${minute === '00' ? '' : `${minute}分`}`,
+  ],
+  [/(?<=\d):(?=\d)/g, '比'],
+  [/(?<![A-Za-z\d])((?:20)?\d\d)(Q[1-4]|H[12])(?![A-Za-z\d])/g, '$1年$2'],
+  [
+    /(?<![A-Za-z\d]|奥迪|哈弗)(?:Q[1-4]|(?<=年)H[12])(?![A-Za-z\d])(?:季度)?/g,
+    (period) => PERIODS[period.slice(0, 2)] ?? period,
+  ],
+  [
+    new RegExp(String.raw`(HK\$|US\$|[$¥￥€£]) ?(${NUMBER}${SCALE})(?:[美港欧]?元)?`, 'g'),
+    (_, sign, amount) => `${amount}${CURRENCIES[sign]}`,
+  ],
+  [/(?<=\d)(?:cm|CM)(?=[”"]?(?:涨|跌|[一二两三四五\d]*连板|首板|封板|长阳|大))/g, '%'],
+  [
+    new RegExp(
+      String.raw`(?<=\d[万亿]?) ?(?:个)?(${Object.keys(UNITS).join('|')})(?![A-Za-z])`,
+      'g',
+    ),
+    (_, unit) => UNITS[unit] ?? unit,
+  ],
+  [
+    /\b(?:YoY|yoy|YOY|QoQ|qoq|MoM|vs|VS)\b\.?/g,
+    (word) => ABBREVIATIONS[word.replace('.', '').toLowerCase()] ?? word,
+  ],
+  [/\b(\d{1,2})Y\b/g, '$1年期'],
+  [new RegExp(String.raw`(?<![\d.])(${NUMBER})‰`, 'g'), '千分之$1'],
+  [/(?<=\d[%元万亿]{0,2}) ?[~～] ?(?=[+-]\d)/g, '至'],
+  // 1.2亿元-5.3% is an amount and its change, not a range.
+  [
+    new RegExp(
+      String.raw`(?<![A-Za-z][\d.-]{0,8})(?<=\d(?:${RANGE_UNIT}|分)?) ?${DASH} ?(?=${NUMBER}(?![\d.%]))`,
+      'g',
+    ),
+    '至',
+  ],
+  [new RegExp(String.raw`(?<=\d%|(?<![\d.])\d{1,3}(?:\.\d+)?)${DASH}(?=${NUMBER}%)`, 'g'), '至'],
+  [/(?<=\d%) [-–~～] (?=\d)|(?<=\d) ?[~～] ?(?=\d)/g, '至'],
+  [/(?<=\d)(?=[+-][\d.]+%)/g, ' '],
+  [/(?<=[\dTN])\+(?=\d+(?![\d.%]))/g, '加'],
+  [/(?<=[\d万亿])\+(?![\dA-Za-z])/g, '多'],
+];
+
+const CHINESE_AFTER_SIGNS: readonly Rule[] = [
+  [/[↑▲⬆] ?(?=\d)/g, '涨'],
+  [/[↓▼⬇] ?(?=\d)/g, '跌'],
+  [/(?<=\d[%元]?) ?(?:→|->) ?(?=\d)/g, '到'],
+  [/([涨跌])[涨跌](?=\d)/g, (pair, first) => (pair[1] === first ? first : pair)],
+  [
+    new RegExp(String.raw`(?<=[\d元万亿分点镑吨桶克米里瓦次辆台片件人股]) ?/ ?(?=${PER})`, 'g'),
+    '每',
+  ],
+  [
+    /(?<![\d./])([1-9])\/([2-9]|10)(?![\d./年月日号])/g,
+    (all, part, whole) => (Number(part) < Number(whole) ? `${whole}分之${part}` : all),
+  ],
+  [/(?<=美元|欧元|英镑|澳元)\/(?=人民币|[美日欧港加]元|瑞郎)/g, '兑'],
+  [/\*(?=ST)/g, '星'],
+  [/(?<=\d) ?[×*] ?(?=\d)/g, '乘'],
+  [/(?:≥|>=) ?/g, '不低于'],
+  [/(?:≤|<=) ?/g, '不高于'],
+  [/(?<!>)> ?(?=负?\d)/g, '大于'],
+  [/< ?(?=负?\d)/g, '小于'],
+  [/≈/g, '约'],
+  [/±/g, '正负'],
+  [/ ?= ?(?=\d)/g, '等于'],
+  [/(?<=[\p{L}\d]) ?\+/gu, '加'],
+  [/(?<![A-Za-z] ?)&|&(?! ?[A-Za-z])/g, '和'],
+  [/(?<=\p{Script=Han})-(?:U?W|U|SW|[SBD]|UWD)(?![A-Za-z])/gu, ''],
+];
+
+const ENGLISH: readonly Rule[] = [
+  [/(?<=\d%?) ?[–~] ?(?=\d)|(?<=\d%)-(?=\d)|(?<=\d)-(?=[\d.]+%)/g, ' to '],
+  [/(?<=\b(?:up|down|rose|fell|gained|lost) )[+-](?=\d)/g, ''],
+  [/(?<![\w%])\+(?=[\d.]+%)/g, 'up '],
+  [/(?<![\w%]|\b(?:of|at|to|from|was|is) )-(?=[\d.]+%)/g, 'down '],
+  [/(?<![\w%])-(?=\d)/g, 'minus '],
+  [/(?<=\d) ?bps?\b/g, ' basis points'],
+  [/\*(?=ST)/g, 'star '],
+  [/ & /g, ' and '],
+];
+
+/** One spelling for wide digits and letters, minus signs and thousands. */
+export const withPlainFigures = (text: string): string => applied(SHARED, text);
+
+export const inChineseWords = (text: string): string =>
+  applied(CHINESE_AFTER_SIGNS, signsAsWords(applied(CHINESE_BEFORE_SIGNS, text)));
+
+export const inEnglishWords = (text: string): string => applied(ENGLISH, text);

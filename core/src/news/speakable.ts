@@ -1,0 +1,63 @@
+import { plainText } from './plainText';
+import { inChineseWords, inEnglishWords, withPlainFigures } from './signs';
+import { withoutWireMarks } from './wireMarks';
+
+/** Only the opening of an item is ever read, so the rest is not worked on. */
+const OPENING_LENGTH = 1000;
+
+const HAN = /\p{Script=Han}/gu;
+/** Emoji, bullets, arrows and whatever else a voice would spell out or stumble on. */
+const UNSAYABLE = /[^\p{L}\p{N}\s%.,;:!?'’‘“”"、。，；：！？·&/$€£¥-]/gu;
+
+export const hasWords = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
+
+/** A few Chinese names do not make an English story Chinese, nor the other way round. */
+export const isChinese = (text: string): boolean =>
+  (text.match(HAN)?.length ?? 0) > (text.match(/\b[a-z]{2,}\b/g)?.length ?? 0);
+
+const withChinesePauses = (text: string): string =>
+  text
+    .replace(/[(（]\s*[)）]/g, '')
+    .replace(
+      /(?<=^|[\n。])[(（]?(?:\d{1,2}[)）、]|\d{1,2}\.(?!\d)|[一二三四五六七八九十][)）])/g,
+      '',
+    )
+    .replace(/[①-⑳]/g, '；')
+    .replace(/(?<=^|\n)[【[]([^【】[\]\n]*)[】\]]/g, '$1\n')
+    // A short aside reads as part of its phrase; a longer one is set off by pauses.
+    .replace(/[(（]([\p{Script=Han}]{1,4}|[A-Za-z]{1,6})[)）]/gu, '$1')
+    .replace(/[()（）|｜丨]|[—–]+|-{2,}|…+|\.{3,}| - /g, '，')
+    .replace(/[「『]/g, '“')
+    .replace(/[」』]/g, '”')
+    .replace(/"([^"\n]*)"/g, '“$1”')
+    .replace(/[《》〈〉<>【】[\]]/g, '')
+    .replace(UNSAYABLE, ' ')
+    .replace(/[$€£¥"]/g, '')
+    .replace(/(?<![A-Za-z\d])\/|\/(?![A-Za-z\d])/g, '、')
+    .replace(/(?<![A-Za-z\d])-|-(?![A-Za-z\d])/g, '')
+    .replace(/[,;:!?]/g, (mark) => String.fromCharCode(mark.charCodeAt(0) + 0xfee0))
+    .replace(/(?<![A-Za-z\d])\.(?!\d)|(?<=\d)\.(?= |$)/g, '。')
+    .replace(/ +/g, ' ')
+    // Headlines pause with a space, while typesetters also put one around figures and Latin words.
+    .replace(/(?<=[\p{Script=Han}%”]) (?=[\p{Script=Han}“])|(?<=[%\d]) (?=\d)/gu, '，')
+    .replace(/(?<=\p{Script=Han}{2}) (?=[A-Za-z\d.%]+\p{Script=Han})/gu, '，')
+    .replace(/(?<![A-Za-z\d.]) | (?![A-Za-z\d])/g, '')
+    .replace(/[，、：；]*([。！？；])[，、：；。！？]*/g, '$1')
+    .replace(/([，、：])[，、：]+/g, '$1')
+    .replace(/“”/g, '');
+
+const withEnglishPauses = (text: string): string =>
+  text
+    .replace(/(?<=^|\n)[【[]([^【】[\]\n]*)[】\]]/g, '$1\n')
+    .replace(/ ?[()|—] ?| [-–] /g, ', ')
+    .replace(UNSAYABLE, ' ')
+    .replace(/ +/g, ' ')
+    .replace(/[, ]+([,.;:!?])(?!\d)/g, '$1');
+
+/** The opening of a title or body with nothing left in it that a voice should not say. */
+export function speakable(markup: string, chinese: boolean): string {
+  const story = withoutWireMarks(withPlainFigures(plainText(markup).slice(0, OPENING_LENGTH)));
+  return chinese
+    ? withChinesePauses(inChineseWords(story))
+    : withEnglishPauses(inEnglishWords(story));
+}
