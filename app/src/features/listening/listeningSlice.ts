@@ -1,0 +1,32 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { EMPTY_MEMORY, type ListenerView, type Saving } from '@stock-voice-alert/core/listening';
+
+/** One action, so that the alerts, the log and the engine's memory change together. */
+export const engineSaved = createAction<Saving>('listening/saved');
+
+export const memorySlice = createSlice({
+  name: 'memory',
+  initialState: EMPTY_MEMORY,
+  reducers: {},
+  extraReducers: (builder) => builder.addCase(engineSaved, (_, { payload }) => payload.memory),
+});
+
+const INITIAL_VIEW: ListenerView = {
+  playing: false,
+  paused: false,
+  muted: false,
+  quiet: false,
+  onAir: false,
+  link: 'connecting',
+  feedStale: false,
+  marks: {},
+  missingBars: [],
+};
+
+export const listeningSlice = createSlice({
+  name: 'listening',
+  initialState: INITIAL_VIEW,
+  reducers: { viewShown: (_, { payload }: PayloadAction<ListenerView>) => payload },
+});
+
+export const { viewShown } = listeningSlice.actions;

@@ -1,0 +1,73 @@
+import {
+  barSchema,
+  servedNewsSchema,
+  servedQuoteSchema,
+  type MarketClock,
+  type NewsKind,
+  type ServedQuote,
+  type StockKey,
+} from '@stock-voice-alert/core/model';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { z } from 'zod';
+import { getChecked } from '../../lib/api';
+import { useAppSelector } from '../../store/hooks';
+import { useListener } from '../listening/hooks';
+import { selectWatchItem } from '../watchlist/watchlistSlice';
+import { barsKey, newsKey, quoteKey, withCachedNews } from './marketCache';
+
+export const quotesSchema = z.array(servedQuoteSchema);
+export const barsSchema = z.array(barSchema);
+export const newsSchema = z.array(servedNewsSchema);
+
+/** A year of chart, with the 250-day average drawn from its first day. */
+const CHART_DAYS = 500;
+
+/** The listener keeps a watched stock's quote fresh. Any other is polled while it is on screen. */
+export function useQuote(key: StockKey): ServedQuote | undefined {
+  const watched = useAppSelector((state) => selectWatchItem(state, key) !== undefined);
+  const { data } = useQuery({
+    queryKey: quoteKey(key),
+    queryFn: async ({ signal }) =>
+      (await getChecked('/quotes', quotesSchema, { params: { codes: key }, signal }))[0] ?? null,
+    enabled: !watched,
+    refetchInterval: 3000,
+  });
+  return data ?? undefined;
+}
+
+/** Oldest first, as served: pass them through `historyBefore` with the quote. */
+export const useBars = (key: StockKey) =>
+  useQuery({
+    queryKey: barsKey(key),
+    queryFn: ({ signal }) =>
+      getChecked('/bars', barsSchema, { params: { code: key, days: CHART_DAYS }, signal }),
+    staleTime: 60_000,
+  });
+
+/** Newest first. */
+export const useNews = (kind: NewsKind) =>
+  useQuery({
+    queryKey: newsKey(kind),
+    queryFn: async ({ signal }) =>
+      withCachedNews(kind, await getChecked('/news', newsSchema, { params: { kind }, signal })),
+  });
+
+/**
+ * The market's phase, kind and next opening, or the last that were seen while there is no
+ * connection. Its `time` does not advance: see `useMarketNow`.
+ */
+export const useMarketClock = (): MarketClock | undefined =>
+  useAppSelector((state) => state.listening.clock ?? state.lastSeen.clock);
+
+/** Market time, redrawn every so often. */
+export function useMarketNow(every = 1000): number {
+  const listener = useListener();
+  const [, redraw] = useState(0);
+  useMarketClock();
+  useEffect(() => {
+    const timer = setInterval(() => redraw((count) => count + 1), every);
+    return () => clearInterval(timer);
+  }, [every]);
+  return listener.now();
+}

@@ -1,0 +1,110 @@
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import retryOn, { exponentialDelay, isRetryableError } from 'axios-retry';
+import { z } from 'zod';
+import { DEFAULT_SERVER_ADDRESS } from './serverAddress';
+
+export const REQUEST_TIMEOUT = 10_000;
+
+export const api = create({ baseURL: DEFAULT_SERVER_ADDRESS, timeout: REQUEST_TIMEOUT });
+
+/** For callers that retry by themselves. The waits between retries are timers, which a locked phone freezes. */
+export const ONE_ATTEMPT: AxiosRequestConfig = { 'axios-retry': { retries: 0 } };
+
+export const serverAddress = (): string => api.defaults.baseURL ?? '';
+
+export function pointApiAt(address: string | undefined): void {
+  api.defaults.baseURL = address ?? DEFAULT_SERVER_ADDRESS;
+}
+
+export interface Credentials {
+  /** The token for this server. Another server's token must not be given out. */
+  token(server: string): string | undefined;
+  /** The server answered 401 to a request that carried this token. */
+  refused(token: string): void;
+}
+
+let credentials: Credentials | undefined;
+
+export function supplyCredentials(supplier: Credentials | undefined): void {
+  credentials = supplier;
+}
+
+const BEARER = 'Bearer ';
+
+api.interceptors.request.use((request) => {
+  const token = credentials?.token(request.baseURL ?? '');
+  if (token) request.headers.set('Authorization', BEARER + token, false);
+  return request;
+});
+
+api.interceptors.response.use(undefined, (error: unknown) => {
+  if (isAxiosError(error) && error.response?.status === 401) {
+    const sent = error.config?.headers.get('Authorization');
+    if (typeof sent === 'string') credentials?.refused(sent.slice(BEARER.length));
+  }
+  throw error;
+});
+
+const TIMED_OUT = ['ECONNABORTED', 'ETIMEDOUT'];
+
+retryOn(api, {
+  retries: 2,
+  shouldResetTimeout: true,
+  retryDelay: (attempt) => exponentialDelay(attempt, undefined, 250),
+  // A POST that timed out may have been carried out, and a 429 asks for fewer requests.
+  retryCondition: (error) =>
+    error.config?.method !== 'post' &&
+    error.code !== 'ERR_CANCELED' &&
+    error.response?.status !== 429 &&
+    (TIMED_OUT.includes(error.code ?? '') || isRetryableError(error)),
+});
+
+export type FailureCause =
+  | 'noAddress'
+  | 'unreachable'
+  | 'timeout'
+  | 'unauthorized'
+  | 'notFound'
+  | 'conflict'
+  | 'rateLimited'
+  | 'refused'
+  | 'serverFault'
+  | 'badReply';
+
+export interface Failure {
+  cause: FailureCause;
+  status?: number;
+  /** The server's own `error` and `message`, where it gave them. */
+  error?: string;
+  message?: string;
+}
+
+const STATUS_CAUSES: Partial<Record<number, FailureCause>> = {
+  401: 'unauthorized',
+  404: 'notFound',
+  409: 'conflict',
+  412: 'conflict',
+  429: 'rateLimited',
+};
+const errorBodySchema = z.object({ error: z.string(), message: z.string() });
+
+/** Anything that is not axios's own error is a reply that failed its schema. */
+export function failureOf(error: unknown): Failure {
+  if (!isAxiosError<unknown>(error)) return { cause: 'badReply' };
+  if (!error.response) {
+    if (!error.config?.baseURL) return { cause: 'noAddress' };
+    return { cause: TIMED_OUT.includes(error.code ?? '') ? 'timeout' : 'unreachable' };
+  }
+  const { status, data } = error.response;
+  const cause = STATUS_CAUSES[status] ?? (status >= 500 ? 'serverFault' : 'refused');
+  return { cause, status, ...errorBodySchema.safeParse(data).data };
+}
+
+/** A GET whose reply is checked against a schema. */
+export async function getChecked<T>(
+  path: string,
+  schema: z.ZodType<T>,
+  config?: AxiosRequestConfig,
+): Promise<T> {
+  return schema.parse((await api.get<unknown>(path, config)).data);
+}

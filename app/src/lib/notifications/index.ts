@@ -1,0 +1,53 @@
+import {
+  AndroidImportance,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  type NotificationPermissionsStatus,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { NotificationPermission, Notifications } from './types';
+
+export type * from './types';
+
+// Android takes sound and vibration from the channel. The names show in the system's settings.
+const CHANNELS = {
+  alerts: { name: '预警 Alerts', importance: AndroidImportance.HIGH },
+  quiet: { name: '静音预警 Silent alerts', importance: AndroidImportance.LOW, sound: null },
+};
+
+async function openChannel(id: keyof typeof CHANNELS) {
+  if (Platform.OS === 'android') await setNotificationChannelAsync(id, CHANNELS[id]);
+}
+
+function permissionOf(status: NotificationPermissionsStatus): NotificationPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undetermined' : 'denied';
+}
+
+export const notifications: Notifications = {
+  permission: async () => permissionOf(await getPermissionsAsync()),
+
+  async ask() {
+    // Android 13 prompts only for an app that has a channel.
+    await openChannel('alerts');
+    return permissionOf(await requestPermissionsAsync());
+  },
+
+  async show({ id, title, body, silent }) {
+    const channelId = silent ? 'quiet' : 'alerts';
+    try {
+      if (!(await getPermissionsAsync()).granted) return false;
+      await openChannel(channelId);
+      await scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: !silent, interruptionLevel: silent ? 'passive' : 'active' },
+        trigger: Platform.OS === 'android' ? { channelId } : null,
+      });
+      return true;
+    } catch {
+      return false;
+    }
+  },
+};

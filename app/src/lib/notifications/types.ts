@@ -1,0 +1,18 @@
+/** `denied` can be undone only in the system's settings. */
+export type NotificationPermission = 'granted' | 'undetermined' | 'denied' | 'unsupported';
+
+export interface LocalNotification {
+  /** A second notification with the same id replaces the first. */
+  id: string;
+  title: string;
+  body?: string;
+  silent: boolean;
+}
+
+export interface Notifications {
+  permission(): Promise<NotificationPermission>;
+  /** Shows the system's prompt, if it still may. */
+  ask(): Promise<NotificationPermission>;
+  /** Resolves false if it could not be shown. */
+  show(notification: LocalNotification): Promise<boolean>;
+}

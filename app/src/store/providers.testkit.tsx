@@ -1,0 +1,46 @@
+import { jest } from '@jest/globals';
+import type { Notice } from '@stock-voice-alert/core/listening';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Provider } from 'react-redux';
+import { CommandsContext } from '../features/listening/commands';
+import { queryClient } from '../lib/queryClient';
+import { createStore, type RootState } from './store';
+
+queryClient.setDefaultOptions({
+  queries: { ...queryClient.getDefaultOptions().queries, gcTime: Infinity },
+  mutations: { ...queryClient.getDefaultOptions().mutations, gcTime: Infinity },
+});
+
+/** A fresh store and query cache, and a listener that only records what it is asked. */
+export function testProviders(state?: Partial<RootState>) {
+  const store = createStore(state);
+  const handlers = new Set<(notice: Notice) => void>();
+  const listener = {
+    play: jest.fn(),
+    stop: jest.fn(),
+    setMuted: jest.fn(),
+    skip: jest.fn(),
+    repeat: jest.fn(),
+    say: jest.fn(),
+    sayMarks: jest.fn(),
+    readNews: jest.fn(),
+    acknowledge: jest.fn(),
+    retryNow: jest.fn(),
+    now: jest.fn(() => Date.parse('2026-03-02T10:05:00+08:00')),
+    onNotice(handler: (notice: Notice) => void) {
+      handlers.add(handler);
+      return () => void handlers.delete(handler);
+    },
+  };
+  queryClient.clear();
+  const Providers = ({ children }: { children: ReactNode }) => (
+    <Provider store={store}>
+      <QueryClientProvider client={queryClient}>
+        <CommandsContext value={listener}>{children}</CommandsContext>
+      </QueryClientProvider>
+    </Provider>
+  );
+  const notify = (notice: Notice) => handlers.forEach((handler) => handler(notice));
+  return { store, listener, notify, Providers };
+}
