@@ -1,0 +1,101 @@
+import {
+  beijingDate,
+  MARKET_CLOSES,
+  previousTradingDay,
+  timeOfDay,
+} from '@stock-voice-alert/core/calendar';
+import { idOf } from '@stock-voice-alert/core/market';
+import type { Bar, StockKey } from '@stock-voice-alert/core/model';
+import { LRUCache } from 'lru-cache';
+import type { Archive } from './archive';
+import { asDelivery, forwardAdjusted, mergeBars, type SourceBar } from './dailyBars';
+import type { MarketTime } from './marketTime';
+
+/** More than any indicator needs: two years. */
+export const MAX_BARS = 500;
+const CACHED_BARS = 300_000;
+const VOLUME_RATIO_DAYS = 5;
+
+/**
+ * Daily bars. A whole market's do not stay in memory, so work out what is needed of them once,
+ * and again only when `revision` changes.
+ */
+export class BarStore {
+  /** With no archive to write to, this holds every bar that was added. */
+  private readonly unsaved = new Map<StockKey, SourceBar[]>();
+  private readonly adjusted = new LRUCache<StockKey, { revision: number; bars: Bar[] }>({
+    maxSize: CACHED_BARS,
+    sizeCalculation: ({ bars }) => bars.length + 10,
+  });
+  private readonly usualVolumes = new Map<StockKey, { revision: number; volume?: number }>();
+  private readonly revisions = new Map<StockKey, number>();
+  private latestRevision = 0;
+  private commonRevision = 0;
+
+  constructor(
+    private readonly clock: MarketTime,
+    private readonly archives: readonly Archive[],
+  ) {
+    clock.onChange(({ date, phase, previous }) => {
+      if (date !== previous.date || phase === 'closed') this.forgetAll();
+    });
+  }
+
+  /**
+   * Oldest first, forward-adjusted for every ex-date before today. Today's own is there from the
+   * close. `historyBefore` in the core puts them on today's scale.
+   */
+  of(key: StockKey): readonly Bar[] {
+    const revision = this.revision(key);
+    const cached = this.adjusted.get(key);
+    if (cached?.revision === revision) return cached.bars;
+    const today = this.clock.today();
+    const stored = this.archives.map((archive) => archive.bars(key));
+    const given = mergeBars(...stored, this.unsaved.get(key) ?? []);
+    const bars = forwardAdjusted(idOf(key), given, today, this.clock.amendments).slice(-MAX_BARS);
+    if (bars.at(-1)?.date === today && timeOfDay(this.clock.now()) < MARKET_CLOSES) bars.pop();
+    this.adjusted.set(key, { revision, bars });
+    return bars;
+  }
+
+  /** Changes whenever `of` may answer differently: with new bars, at the close, on a new day. */
+  revision(key: StockKey): number {
+    return Math.max(this.revisions.get(key) ?? 0, this.commonRevision);
+  }
+
+  /** A bar replaces the one of its date. The list is a run with no trading day missing. */
+  add(key: StockKey, bars: readonly SourceBar[]): void {
+    const merged = mergeBars(this.unsaved.get(key) ?? [], asDelivery(bars));
+    this.unsaved.set(key, merged);
+    this.revisions.set(key, ++this.latestRevision);
+  }
+
+  /** The mean volume of the five trading days before today, if the bars reach yesterday. */
+  usualVolume(key: StockKey): number | undefined {
+    const revision = this.revision(key);
+    const cached = this.usualVolumes.get(key);
+    if (cached?.revision === revision) return cached.volume;
+    const yesterday = beijingDate(previousTradingDay(this.clock.now(), this.clock.amendments));
+    const today = this.clock.today();
+    const past = this.of(key).filter(({ date }) => date < today);
+    const days = past.filter(({ volume }) => volume > 0).slice(-VOLUME_RATIO_DAYS);
+    const volume =
+      days.length === VOLUME_RATIO_DAYS && (past.at(-1)?.date ?? '') >= yesterday
+        ? days.reduce((sum, bar) => sum + bar.volume, 0) / VOLUME_RATIO_DAYS
+        : undefined;
+    this.usualVolumes.set(key, { revision, volume });
+    return volume;
+  }
+
+  forgetAll(): void {
+    this.commonRevision = ++this.latestRevision;
+  }
+
+  async save(archive: Archive): Promise<void> {
+    const saving = new Map(this.unsaved);
+    await archive.storeBars(saving);
+    for (const [key, bars] of saving) {
+      if (this.unsaved.get(key) === bars) this.unsaved.delete(key);
+    }
+  }
+}

@@ -1,0 +1,97 @@
+import {
+  AUCTION_MATCHES,
+  AUCTION_OPENS,
+  MINUTE,
+  timeOfDay,
+  tradingElapsed,
+} from '@stock-voice-alert/core/calendar';
+import { changeOf, isIndex, limitsOf, roundTo, toMills } from '@stock-voice-alert/core/market';
+import type { Quote } from '@stock-voice-alert/core/model';
+import type { Listing } from './archive';
+
+/** Some feeds update the day's range a snapshot later than the price. */
+const RANGE_LAG = 0.005;
+const SHARES_IN_A_LOT = 100;
+const MINUTES_IN_A_DAY = 240;
+const BOOK_LEVELS = 5;
+
+const inAuction = (stamped: number) =>
+  timeOfDay(stamped) >= AUCTION_OPENS && timeOfDay(stamped) < AUCTION_MATCHES;
+
+/** Why no exchange could have printed this quote, if so. */
+export function impossibility(quote: Quote): string | undefined {
+  const { price, high, low, limitUp, limitDown, volume, amount } = quote;
+  if (high && low && high < low) return `high ${high} is below low ${low}`;
+  if (!price) return undefined;
+  if (high && price > high * (1 + RANGE_LAG)) return `price ${price} is above high ${high}`;
+  if (low && price < low * (1 - RANGE_LAG)) return `price ${price} is below low ${low}`;
+  if (isIndex(quote)) return undefined;
+  if (limitUp && toMills(price) > toMills(limitUp)) {
+    return `price ${price} is above limitUp ${limitUp}`;
+  }
+  if (limitDown && toMills(price) < toMills(limitDown)) {
+    return `price ${price} is below limitDown ${limitDown}`;
+  }
+  const meanIfLots = volume && amount ? amount / volume / SHARES_IN_A_LOT : 0;
+  return high && low && meanIfLots >= low && meanIfLots <= high
+    ? 'volume is in lots, to judge by amount and price: send shares'
+    : undefined;
+}
+
+const sharesOf = (side: Quote['bids'] = []) =>
+  side.slice(0, BOOK_LEVELS).reduce((sum, [, shares]) => sum + shares, 0);
+
+export interface Known {
+  listing: Listing;
+  /** The stock's previous quote, if it is of the same day. */
+  earlier: Quote | undefined;
+  usualVolume: () => number | undefined;
+}
+
+/** Fills in, in place, what follows from the rest. What cannot be known stays unknown. */
+export function complete(quote: Quote, stamped: number, known: Known): void {
+  const { listing, earlier } = known;
+  quote.name = listing.name;
+  quote.sector = listing.sector;
+  quote.floatShares = listing.floatShares;
+  quote.prevClose ||= earlier?.prevClose;
+
+  const auction = inAuction(stamped);
+  if (auction) {
+    const [bid, ask] = [quote.bids?.[0]?.[0], quote.asks?.[0]?.[0]];
+    if (bid && bid === ask) quote.price = bid;
+    quote.open = 0;
+  } else if (quote.price) {
+    if (quote.high) quote.high = Math.max(quote.high, quote.price);
+    if (quote.low) quote.low = Math.min(quote.low, quote.price);
+  }
+
+  if (quote.prevClose || !quote.price) {
+    const moved = changeOf(quote);
+    quote.change = moved?.change;
+    quote.changePct = moved?.changePct;
+  }
+  if (quote.limitUp === undefined || quote.limitDown === undefined) {
+    const limits = limitsOf(quote);
+    if (limits?.certain) [quote.limitUp, quote.limitDown] = [limits.up, limits.down];
+  }
+  if (quote.xlNet !== undefined && quote.lNet !== undefined) {
+    quote.mainNetFlow ??= roundTo(quote.xlNet + quote.lNet, 2);
+  }
+  if (!auction) completeRatios(quote, stamped, known);
+}
+
+function completeRatios(quote: Quote, stamped: number, { usualVolume }: Known): void {
+  const { volume, floatShares } = quote;
+  const [bid, ask] = [sharesOf(quote.bids), sharesOf(quote.asks)];
+  if (quote.bids && quote.asks && bid + ask > 0) {
+    quote.orderRatio ??= roundTo(((bid - ask) / (bid + ask)) * 100, 2);
+  }
+  if (volume === undefined) return;
+  if (floatShares) quote.turnoverRate ??= roundTo((volume / floatShares) * 100, 2);
+  const usual = volume > 0 && quote.volumeRatio === undefined ? usualVolume() : undefined;
+  if (usual) {
+    const minutes = Math.max(tradingElapsed(stamped) / MINUTE, 1);
+    quote.volumeRatio = roundTo(volume / minutes / (usual / MINUTES_IN_A_DAY), 2);
+  }
+}

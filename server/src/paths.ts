@@ -1,0 +1,7 @@
+import { fileURLToPath } from 'node:url';
+
+// Every file that the server finds beside its own code is named here, because the bundled package
+// has another layout than the checkout.
+const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
+export const WEB_BUILD = beside('../../app/dist');
