@@ -4,4 +4,5 @@ import { fileURLToPath } from 'node:url';
 // has another layout than the checkout.
 const beside = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
+export const SPEECH_WORKER = beside('./speech/speechWorker.js');
 export const WEB_BUILD = beside('../../app/dist');

@@ -1,0 +1,34 @@
+import loadSonic from '@echogarden/sonic-wasm';
+import type { Sound } from './samples';
+
+const sonic = await loadSonic();
+const SAMPLE_BYTES = Float32Array.BYTES_PER_ELEMENT;
+
+function withBuffer<T>(length: number, use: (pointer: number, start: number) => T): T {
+  const pointer = sonic._malloc(length * SAMPLE_BYTES);
+  try {
+    return use(pointer, pointer / SAMPLE_BYTES);
+  } finally {
+    sonic._free(pointer);
+  }
+}
+
+/** Faster or slower at the same pitch, so that the tones survive. */
+export function atSpeed({ samples, rate }: Sound, speed: number): Float32Array {
+  const stream = sonic._sonicCreateStream(rate, 1);
+  try {
+    sonic._sonicSetSpeed(stream, speed);
+    withBuffer(samples.length, (pointer, start) => {
+      sonic.HEAPF32.set(samples, start);
+      sonic._sonicWriteFloatToStream(stream, pointer, samples.length);
+    });
+    sonic._sonicFlushStream(stream);
+    const length = sonic._sonicSamplesAvailable(stream);
+    return withBuffer(length, (pointer, start) => {
+      sonic._sonicReadFloatFromStream(stream, pointer, length);
+      return sonic.HEAPF32.slice(start, start + length);
+    });
+  } finally {
+    sonic._sonicDestroyStream(stream);
+  }
+}
