@@ -1,0 +1,127 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { use, useRef, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { useStrings } from '../../i18n';
+import { CardSlice, Inline, Row, RowGroup, Stack } from '../design';
+import { IconButton } from './Button';
+import { ScreenScroll } from './Screen';
+import { Sheet } from './Sheet';
+import { useMoves } from './useMoves';
+
+interface ReorderListProps<T> {
+  items: readonly T[];
+  keyOf: (item: T) => string;
+  nameOf: (item: T) => string;
+  /** The row's content. The list adds the handle after it. */
+  renderItem: (item: T, index: number) => ReactNode;
+  onReorder: (items: T[]) => void;
+}
+
+interface PlaceProps {
+  name: string;
+  index: number;
+  total: number;
+  onMove: (to: number) => void;
+}
+
+function Handle({ name, index, total, onMove, onPress }: PlaceProps & { onPress: () => void }) {
+  const t = useStrings('common');
+  const moves = useMoves(index, total);
+  return (
+    <Sortable.Handle>
+      <IconButton
+        icon={GripVertical}
+        tone="quiet"
+        label={t('reorder', { name, place: index + 1, total })}
+        onPress={onPress}
+        accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const move = moves.find(({ name }) => name === nativeEvent.actionName);
+          if (move) onMove(move.to);
+        }}
+      />
+    </Sortable.Handle>
+  );
+}
+
+function MoveSheet({ name, index, total, onMove, onClose }: PlaceProps & { onClose: () => void }) {
+  const moves = useMoves(index, total);
+  return (
+    <Sheet visible title={name} onClose={onClose}>
+      <RowGroup>
+        {moves.map(({ label, icon, to }) => (
+          <Row key={label} title={label} icon={icon} chevron={false} onPress={() => onMove(to)} />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+/**
+ * A card of rows, inside a scrolling `Screen`. A row's handle can be dragged, pressed for buttons
+ * that move it, or given a screen reader's actions.
+ */
+export function ReorderList<T>({
+  items,
+  keyOf,
+  nameOf,
+  renderItem,
+  onReorder,
+}: ReorderListProps<T>) {
+  const t = useStrings('common');
+  const scroller = use(ScreenScroll);
+  const [pressed, setPressed] = useState<T>();
+  const dragged = useRef(false);
+
+  const placeOf = (item: T): PlaceProps => ({
+    name: nameOf(item),
+    index: items.findIndex((other) => keyOf(other) === keyOf(item)),
+    total: items.length,
+    onMove(to) {
+      const others = items.filter((other) => keyOf(other) !== keyOf(item));
+      onReorder([...others.slice(0, to), item, ...others.slice(to)]);
+      setPressed(undefined);
+      AccessibilityInfo.announceForAccessibility(t('moved', { name: nameOf(item), place: to + 1 }));
+    },
+  });
+  // The drag takes the touch at once, so a drag that went nowhere is a press.
+  const press = (item: T | undefined) => {
+    if (!dragged.current && items.length > 1) setPressed(item);
+  };
+
+  return (
+    <View>
+      <Sortable.Grid
+        data={items as T[]}
+        keyExtractor={keyOf}
+        customHandle
+        overDrag="vertical"
+        dragActivationDelay={0}
+        enableActiveItemSnap={false}
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        itemEntering={null}
+        itemExiting={null}
+        scrollableRef={scroller}
+        autoScrollActivationOffset={[75, 160]}
+        onOrderChange={() => (dragged.current = true)}
+        onActiveItemDropped={() => (dragged.current = false)}
+        onDragEnd={({ data, fromIndex, toIndex }) =>
+          fromIndex === toIndex ? press(items[fromIndex]) : onReorder(data)
+        }
+        renderItem={({ item, index }) => (
+          <CardSlice first={index === 0} last={index === items.length - 1}>
+            <Inline style={{ gap: 0, paddingRight: 4 }}>
+              <Stack grow>{renderItem(item, index)}</Stack>
+              <Handle {...placeOf(item)} onPress={() => press(item)} />
+            </Inline>
+          </CardSlice>
+        )}
+      />
+      {pressed !== undefined && (
+        <MoveSheet {...placeOf(pressed)} onClose={() => setPressed(undefined)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { HAIRLINE, makeStyles, radius, shadow, space, TARGET } from '../../theme';
+import { Tap, Text } from '../design';
+import type { ChoiceProps } from './choice';
+
+/** Two to four choices side by side: `tabs` switch what is shown, and `radios` set a value. */
+export function Segments<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  as = 'tabs',
+}: ChoiceProps<T> & { as?: 'tabs' | 'radios' }) {
+  const styles = useStyles();
+  return (
+    <View role={as === 'tabs' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tap
+            key={option.value}
+            {...(as === 'tabs'
+              ? { role: 'tab', 'aria-selected': chosen }
+              : { role: 'radio', 'aria-checked': chosen })}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, chosen && styles.chosen]}>
+              <Text variant="label" tone={chosen ? 'onBrand' : 'quiet'} centered>
+                {option.label}
+              </Text>
+            </View>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: radius.sheet,
+    borderWidth: HAIRLINE,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: TARGET, minWidth: TARGET, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sheet,
+  },
+  chosen: { backgroundColor: colors.brand, boxShadow: shadow.rest },
+}));

@@ -1,0 +1,34 @@
+import NativeSlider from '@react-native-community/slider';
+import { TARGET, useColors } from '../../theme';
+
+export interface SliderTrackProps {
+  label: string;
+  valueText: string;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  onSlide: (value: number) => void;
+  onSettle: (value: number) => void;
+}
+
+export function SliderTrack(props: SliderTrackProps) {
+  const colors = useColors();
+  return (
+    <NativeSlider
+      accessibilityLabel={props.label}
+      accessibilityValue={{ text: props.valueText }}
+      value={props.value}
+      minimumValue={props.min}
+      maximumValue={props.max}
+      step={props.step}
+      onValueChange={props.onSlide}
+      onSlidingComplete={props.onSettle}
+      tapToSeek
+      minimumTrackTintColor={colors.brand}
+      maximumTrackTintColor={colors.outline}
+      thumbTintColor={colors.brand}
+      style={{ flex: 1, height: TARGET }}
+    />
+  );
+}

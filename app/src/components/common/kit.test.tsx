@@ -1,0 +1,91 @@
+import { expect, it, jest } from '@jest/globals';
+import { screen, userEvent } from '@testing-library/react-native';
+import { useAskFirst, useToast } from '../../context';
+import { renderScreen } from '../../navigation/render.testkit';
+import { Text } from '../design';
+import { Button, CheckboxRow, ReorderList, Screen, Slider, SwitchRow, TextField } from '.';
+
+const press = (role: string, name: string | RegExp) =>
+  userEvent.press(screen.getByRole(role, { name }));
+
+it('tells a screen reader the state of a switch and a checkbox', async () => {
+  const onChange = jest.fn();
+  await renderScreen(() => (
+    <Screen title="Kit">
+      <SwitchRow title="Brief" checked onChange={onChange} />
+      <CheckboxRow title="Price" checked={false} onChange={onChange} />
+    </Screen>
+  ));
+  expect(screen.getByRole('switch', { name: 'Brief' })).toBeChecked();
+  expect(screen.getByRole('checkbox', { name: 'Price' })).not.toBeChecked();
+  await press('switch', 'Brief');
+  await press('checkbox', 'Price');
+  expect(onChange.mock.calls).toEqual([[false], [true]]);
+});
+
+it('steps a slider by its buttons, without float dust and within its range', async () => {
+  const onChange = jest.fn();
+  const range = { min: 0.7, max: 2, step: 0.1, format: String, onChange };
+  await renderScreen(() => <Slider label="Speed" value={0.7} {...range} />);
+  await press('button', 'Increase Speed');
+  expect(onChange).toHaveBeenCalledWith(0.8);
+  expect(screen.getByRole('button', { name: 'Decrease Speed' })).toBeDisabled();
+});
+
+it('reads a field with its error', async () => {
+  await renderScreen(() => <TextField label="Level" hint="In yuan" error="Must be above 0" />);
+  expect(screen.getByLabelText('Level')).toHaveProp('accessibilityHint', 'Must be above 0');
+  expect(screen.queryByText('In yuan')).toBeNull();
+});
+
+it('reorders by buttons, offering only the moves that are possible', async () => {
+  const onReorder = jest.fn();
+  await renderScreen(() => (
+    <Screen title="Kit">
+      <ReorderList
+        items={['a', 'b', 'c']}
+        keyOf={String}
+        nameOf={String}
+        renderItem={(item) => <Text>{item}</Text>}
+        onReorder={onReorder}
+      />
+    </Screen>
+  ));
+  await press('button', 'Reorder a, 1 of 3');
+  expect(screen.queryByText('Move up')).toBeNull();
+  await press('button', 'Move to bottom');
+  expect(onReorder).toHaveBeenCalledWith(['b', 'c', 'a']);
+});
+
+it('answers yes only once the action has succeeded', async () => {
+  const answered = jest.fn();
+  const action = jest.fn(async () => {}).mockRejectedValueOnce(new Error('down'));
+  await renderScreen(function Asker() {
+    const askFirst = useAskFirst();
+    const ask = () => askFirst({ title: 'Sure?', confirmLabel: 'Yes', action }).then(answered);
+    return <Button label="Ask" onPress={() => void ask()} />;
+  });
+  await press('button', 'Ask');
+  await press('button', 'Yes');
+  expect(screen.getByText(/did not go through/)).toBeOnTheScreen();
+  expect(answered).not.toHaveBeenCalled();
+  await press('button', 'Yes');
+  expect(answered).toHaveBeenCalledWith(true);
+});
+
+it('keeps an undo on screen through a run of other toasts', async () => {
+  const undo = jest.fn();
+  await renderScreen(function Toaster() {
+    const toast = useToast();
+    const show = () => {
+      toast({ message: 'Removed', action: { label: 'Undo', onPress: undo } });
+      for (const message of ['one', 'two', 'three']) toast({ message });
+    };
+    return <Button label="Show" onPress={show} />;
+  });
+  await press('button', 'Show');
+  expect(screen.getByText('three')).toBeOnTheScreen();
+  await press('button', 'Undo');
+  expect(undo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Removed')).toBeNull();
+});

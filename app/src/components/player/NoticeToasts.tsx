@@ -1,0 +1,25 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { AppState } from 'react-native';
+import { useToast } from '../../context';
+import { useNotices } from '../../features/listening/hooks';
+import { useStrings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+
+/** Shows what the listener reports while the app is on screen. */
+export function NoticeToasts() {
+  const t = useStrings('player');
+  const toast = useToast();
+  const navigation = useAppNavigation();
+  useNotices((notice) => {
+    if (notice.kind === 'voiceFallback') toast({ tone: 'caution', message: t('voiceFallback') });
+    if (notice.kind === 'deviceVoiceFailed') {
+      const action = { label: t('soundCheck'), onPress: () => navigation.navigate('SoundCheck') };
+      toast({ tone: 'caution', message: t('deviceVoiceFailed'), action });
+    }
+    // Off screen it is a notification, and a toast would wait and show an old price as new.
+    if (notice.kind === 'trigger' && AppState.currentState !== 'background') {
+      toast({ icon: BellRing, message: notice.entry.text });
+    }
+  });
+  return null;
+}

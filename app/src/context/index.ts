@@ -1,0 +1,2 @@
+export * from './AskFirstProvider';
+export * from './ToastProvider';

@@ -1,0 +1,4 @@
+/** Mounted once at the root, inside the navigation container. */
+export function AccountServices() {
+  return null;
+}

@@ -1,0 +1,29 @@
+import { account } from './account';
+import { alerts } from './alerts';
+import { channels } from './channels';
+import { common } from './common';
+import { log } from './log';
+import { news } from './news';
+import { picks } from './picks';
+import { player } from './player';
+import { search } from './search';
+import { settings } from './settings';
+import { stock } from './stock';
+import { transfer } from './transfer';
+import { watchlist } from './watchlist';
+
+export const STRINGS = {
+  account,
+  alerts,
+  channels,
+  common,
+  log,
+  news,
+  picks,
+  player,
+  search,
+  settings,
+  stock,
+  transfer,
+  watchlist,
+};

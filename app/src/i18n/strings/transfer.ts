@@ -1,0 +1,3 @@
+import type { Strings } from '../wording';
+
+export const transfer = {} satisfies Strings;

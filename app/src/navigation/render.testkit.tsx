@@ -1,0 +1,50 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { render } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ShellProviders } from '../context/ShellProviders';
+import { testProviders } from '../store/providers.testkit';
+import type { RootState } from '../store/store';
+
+const Stack = createNativeStackNavigator();
+const Blank = () => null;
+const OTHER_ROUTES = `Tabs SignIn Account Search StockDetail ImportWatchlist BroadcastSettings
+  SoundCheck Alerts AlertEditor Channels ChannelTypes`.split(/\s+/);
+
+interface Options {
+  state?: Partial<RootState>;
+  params?: object;
+  /** Runs before the first draw, to fill the store or the query cache. */
+  prepare?: (providers: ReturnType<typeof testProviders>) => void;
+}
+
+/** Draws a screen or a part, in English, above `Tabs`. `route()` tells where it has gone. */
+export async function renderScreen<P>(
+  Subject: ComponentType<P>,
+  { state, params, prepare }: Options = {},
+) {
+  const providers = testProviders(state);
+  prepare?.(providers);
+  const navigation = createNavigationContainerRef();
+  await render(
+    <GestureHandlerRootView>
+      <providers.Providers>
+        <ShellProviders>
+          <NavigationContainer
+            ref={navigation}
+            initialState={{ routes: [{ name: 'Tabs' }, { name: 'Subject', params }] }}
+          >
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Subject" component={Subject as ComponentType} />
+              {OTHER_ROUTES.map((name) => (
+                <Stack.Screen key={name} name={name} component={Blank} />
+              ))}
+            </Stack.Navigator>
+          </NavigationContainer>
+        </ShellProviders>
+      </providers.Providers>
+    </GestureHandlerRootView>,
+  );
+  return { ...providers, route: () => navigation.getCurrentRoute() };
+}

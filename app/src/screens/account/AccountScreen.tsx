@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function AccountScreen() {
+  return <Screen title="Account" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function ChannelsScreen() {
+  return <Screen title="Channels" />;
+}

@@ -1,0 +1,7 @@
+import { useStrings } from '../../i18n';
+import { TabScreen } from '../../navigation/TabScreen';
+
+export function NewsScreen() {
+  const t = useStrings('common');
+  return <TabScreen title={t('tabNews')} />;
+}

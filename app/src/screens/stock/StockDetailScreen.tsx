@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function StockDetailScreen() {
+  return <Screen title="Stock" />;
+}

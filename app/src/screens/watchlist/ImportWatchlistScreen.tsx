@@ -1,0 +1,5 @@
+import { Screen } from '../../components/common';
+
+export function ImportWatchlistScreen() {
+  return <Screen title="Import" />;
+}

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { useColors, useIsDark } from '.';
+import type { SystemChromeProps } from './SystemChrome';
+
+/** Matches the browser's page, controls and language to the app's. */
+export function SystemChrome({ language }: SystemChromeProps) {
+  const { page, brand } = useColors();
+  const scheme = useIsDark() ? 'dark' : 'light';
+  useEffect(() => {
+    document.documentElement.lang = language;
+  }, [language]);
+  return (
+    <style>{`
+      html { color-scheme: ${scheme}; background: ${page}; }
+      :focus-visible { outline: 2px solid ${brand}; outline-offset: -2px; }
+      [data-swipe], [data-swipe] * { touch-action: pan-y !important; }
+    `}</style>
+  );
+}
