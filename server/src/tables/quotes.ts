@@ -1,0 +1,90 @@
+import { beijingIso, instantOn } from '@stock-voice-alert/core/calendar';
+import { roundTo } from '@stock-voice-alert/core/market';
+import type { Quote } from '@stock-voice-alert/core/model';
+import { BOOK_LEVELS, type BookSide } from './columns';
+import type { Figures, Row } from './rows';
+
+const levelFields = (side: BookSide) =>
+  BOOK_LEVELS.map((level) => [`${side}${level}`, `${side}${level}Vol`] as const);
+const LEVELS = { bid: levelFields('bid'), ask: levelFields('ask') };
+
+/** In an auction the unmatched remainder is a second level with a size and no price. */
+function bookOf(figures: Figures, side: BookSide): Quote['bids'] {
+  if (figures[`${side}1Vol`] === undefined) return undefined;
+  const levels = LEVELS[side].map(([price, size]): [number, number] => [
+    figures[price] ?? 0,
+    figures[size] ?? 0,
+  ]);
+  return levels.slice(0, levels.findLastIndex(([price, size]) => price || size) + 1);
+}
+
+/** A source with no flows for a stock writes 0 for all that was bought and sold. */
+function flowsOf(figures: Figures) {
+  const known = figures.sBuy || figures.sSell || figures.mBuy || figures.mSell;
+  const net = (bought?: number, sold?: number) =>
+    known && bought !== undefined && sold !== undefined ? roundTo(bought - sold, 2) : undefined;
+  return {
+    xlNet: figures.xlNet ?? net(figures.xlBuy, figures.xlSell),
+    lNet: figures.lNet ?? net(figures.lBuy, figures.lSell),
+    mNet: figures.mNet ?? net(figures.mBuy, figures.mSell),
+    sNet: figures.sNet ?? net(figures.sBuy, figures.sSell),
+  };
+}
+
+export function floatOf({ floatShares, floatValue, price, close, prevClose }: Figures) {
+  const each = price || close || prevClose;
+  // To the nearest 10,000, so that the rounding of a market value does not move it at every quote.
+  return (
+    floatShares || (floatValue && each ? Math.round(floatValue / each / 1e4) * 1e4 : undefined)
+  );
+}
+
+/** The instant of a row that has a date. Without a time of day it takes `otherwise`. */
+export const instantOf = ({ date, time }: Row, otherwise?: number): number | undefined => {
+  const sinceMidnight = time ?? otherwise;
+  return date && sinceMidnight !== undefined ? instantOn(date, sinceMidnight) : undefined;
+};
+
+/** A stock that has not traded may have a blank price, but then it has a previous close. */
+export const lacksPrice = ({ figures }: Row, priceField: 'price' | 'close'): boolean =>
+  figures[priceField] === undefined && (!figures.prevClose || Boolean(figures.volume));
+
+/** `priceField` is `close` only in a table with no `price`: beside one, it may be yesterday's. */
+export function quoteOf(row: Row, instant: number, priceField: 'price' | 'close'): Quote {
+  const { figures, stock } = row;
+  const { high, low, volume } = figures;
+  // Shanghai fills in the open a snapshot after the first trade, and 0 would mean no trade.
+  const firstTrade = high && high === low ? high : undefined;
+  const { xlNet, lNet, mNet, sNet } = flowsOf(figures);
+  return {
+    code: stock.code,
+    market: stock.market,
+    time: beijingIso(instant),
+    price: figures[priceField] ?? 0,
+    name: row.name,
+    sector: row.sector,
+    prevClose: figures.prevClose,
+    change: figures.change,
+    changePct: figures.changePct,
+    open: figures.open === 0 && volume && firstTrade ? firstTrade : figures.open,
+    high,
+    low,
+    volume,
+    amount: figures.amount,
+    turnoverRate: figures.turnoverRate,
+    volumeRatio: figures.volumeRatio,
+    orderRatio: figures.orderRatio,
+    outerVol: figures.outerVol,
+    innerVol: figures.innerVol,
+    mainNetFlow: figures.mainNetFlow,
+    xlNet,
+    lNet,
+    mNet,
+    sNet,
+    limitUp: figures.limitUp,
+    limitDown: figures.limitDown,
+    floatShares: floatOf(figures),
+    bids: row.bids ?? bookOf(figures, 'bid'),
+    asks: row.asks ?? bookOf(figures, 'ask'),
+  };
+}
