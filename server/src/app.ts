@@ -13,11 +13,18 @@ import { detectorsService } from './detectors/service';
 import { ingestService } from './feed/ingestService';
 import { registerBasics } from './http/basics';
 import { sendError } from './http/errors';
+import { webApp } from './http/webApp';
 import { newsService } from './news/service';
 import { picksService } from './picks/service';
+import { barsRoutes } from './routes/bars';
+import { clockRoutes } from './routes/clock';
+import { healthRoutes } from './routes/health';
+import { quotesRoutes } from './routes/quotes';
+import { searchRoutes } from './routes/search';
 import { readSettings } from './settings';
 import { speechService } from './speech/service';
 
+const MARKET_DATA = [healthRoutes, clockRoutes, searchRoutes, quotesRoutes, barsRoutes];
 const SERVICES: Service[] = [
   ingestService,
   detectorsService,
@@ -55,7 +62,14 @@ export async function buildApp(options: AppOptions): Promise<{ app: App; context
   const onError = options.onError ?? ((error: unknown) => app.log.error(error));
   const { context, close } = openContext({ ...options, onError });
 
+  let closing = false;
+  // A connection that stayed open after its held reply would keep the server from closing.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (closing) void reply.header('connection', 'close');
+    done();
+  });
   app.addHook('preClose', async () => {
+    closing = true;
     await source.stop?.();
     context.events.close();
     context.news.close();
@@ -64,7 +78,7 @@ export async function buildApp(options: AppOptions): Promise<{ app: App; context
   try {
     await registerBasics(app, settings.RATE_LIMIT_PER_MINUTE);
     await source.prepare?.(context);
-    for (const service of services) {
+    for (const service of [...MARKET_DATA, ...services, webApp]) {
       await app.register(async (scope: App) => service(scope, context));
     }
     await app.ready();

@@ -40,6 +40,7 @@ const LOCK_OPTIONS = { stale: 30_000, retries: { retries: 600, minTimeout: 20, m
 export class Archive {
   private readonly writer = randomUUID();
   private seenStamp: string | undefined;
+  private othersWrote = false;
 
   constructor(private readonly folder: string) {
     this.seenStamp = this.stampFile().read();
@@ -89,18 +90,16 @@ export class Archive {
 
   /** Whether another process has written since the last call. */
   changedElsewhere(): boolean {
-    const stamp = this.stampFile().read();
-    if (stamp === this.seenStamp || stamp?.startsWith(this.writer)) return this.takeMissed();
-    this.seenStamp = stamp;
-    return true;
+    this.noteLastWrite();
+    const changed = this.othersWrote;
+    this.othersWrote = false;
+    return changed;
   }
 
-  private missedChange = false;
-
-  private takeMissed(): boolean {
-    const missed = this.missedChange;
-    this.missedChange = false;
-    return missed;
+  private noteLastWrite(): void {
+    const stamp = this.stampFile().read();
+    if (stamp !== this.seenStamp && !stamp?.startsWith(this.writer)) this.othersWrote = true;
+    this.seenStamp = stamp;
   }
 
   private async whileLocked(write: () => Promise<unknown>): Promise<void> {
@@ -113,7 +112,7 @@ export class Archive {
     });
     try {
       // Our stamp is about to cover that of the last writer.
-      this.missedChange = this.changedElsewhere();
+      this.noteLastWrite();
       await write();
       await this.stampFile().write(`${this.writer} ${randomUUID()}`);
     } finally {

@@ -33,23 +33,36 @@ export class Journal<T extends { id: string; time: string }> {
 
   /** Returns what was added: an item whose `id` is already here is left out. */
   add(items: Iterable<T>): Entry<T>[] {
-    const { sequence, capacity, groupOf } = this.options;
+    const added = this.keep(items, (item) => ({ ...item, seq: this.options.sequence.next() }));
+    if (added.length === 0) return added;
+    this.room.announce(added);
+    this.arrivals.publish(added);
+    return added;
+  }
+
+  /** Puts back, oldest first and before any `add`, entries from before a restart. Nobody is told. */
+  restore(entries: readonly Entry<T>[]): void {
+    const { sequence } = this.options;
+    for (const { seq } of this.keep(entries, (entry) => entry)) {
+      sequence.last = Math.max(sequence.last, seq);
+    }
+  }
+
+  private keep<Item extends T>(items: Iterable<Item>, stamp: (item: Item) => Entry<T>): Entry<T>[] {
+    const { capacity, groupOf } = this.options;
     const added: Entry<T>[] = [];
     for (const item of items) {
       if (this.ids.has(item.id)) continue;
-      const entry = { ...item, seq: sequence.next() };
+      const entry = stamp(item);
       const group = this.groups.get(groupOf(item)) ?? [];
       this.groups.set(groupOf(item), group);
       this.ids.add(item.id);
       group.push(entry);
       added.push(entry);
     }
-    if (added.length === 0) return added;
     for (const group of this.groups.values()) {
       for (const { id } of group.splice(0, group.length - capacity)) this.ids.delete(id);
     }
-    this.room.announce(added);
-    this.arrivals.publish(added);
     return added;
   }
 

@@ -1,4 +1,4 @@
-import type { FeedKind } from '@stock-voice-alert/core/model';
+import type { FeedKind, StockKey } from '@stock-voice-alert/core/model';
 import type { ServerContext } from '../context';
 import type { MarketState } from './marketState';
 
@@ -23,6 +23,8 @@ export interface Source {
   /** Starts delivering, once every service has subscribed. */
   start?(context: ServerContext): void | Promise<void>;
   stop?(): void | Promise<void>;
+  /** Hears which stocks listeners ask for. */
+  asked?(keys: readonly StockKey[]): void;
   /** Only the demo market can play a past trading day again. */
   pastDay?(date: string): PastDay;
 }

@@ -19,14 +19,15 @@ export async function registerBasics(app: App, requestsPerMinute: number): Promi
     throw new HttpError(404, `There is no ${method} ${url.split('?')[0]}`);
   });
   app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('x-content-type-options', 'nosniff');
+    // A route whose answer keeps replaces the second.
+    void reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
     done();
   });
   // Any origin may call: the only credentials are bearer tokens, which a browser never adds itself.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
-    allowedHeaders: ['Authorization', 'Content-Type', 'If-Match', 'If-None-Match'],
-    exposedHeaders: ['Market-Clock', 'ETag', 'Retry-After'],
+    allowedHeaders: ['Authorization', 'Content-Type', 'If-Match', 'If-None-Match', 'Write-Id'],
+    exposedHeaders: ['Market-Clock', 'ETag', 'Retry-After', 'Write-Id'],
     maxAge: 86_400,
   });
   await app.register(rateLimit, {

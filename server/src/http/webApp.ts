@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { Service } from '../context';
+import { WEB_BUILD } from '../paths';
+import { HttpError } from './errors';
+
+/** Expo puts a hash of the content in the names of bundles and assets. */
+const HASHED = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+/** Serves the app's web build beside the API. */
+export const webApp: Service = async (app, { env }) => {
+  const root = resolve(env.WEB_DIR || WEB_BUILD);
+  if (!existsSync(join(root, 'index.html'))) {
+    app.get('/', { schema: { hide: true } }, () => {
+      throw new HttpError(404, 'The API is up, but the web app is not built: run npm start');
+    });
+    return;
+  }
+  await app.register(fastifyStatic, {
+    root,
+    cacheControl: false,
+    setHeaders: (reply, path) =>
+      reply.header('cache-control', HASHED.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
+  });
+};

@@ -1,0 +1,27 @@
+import { idOf } from '@stock-voice-alert/core/market';
+import { barSchema, stockIdSchema } from '@stock-voice-alert/core/model';
+import { z } from 'zod';
+import type { Service } from '../context';
+import { MAX_BARS } from '../feed/barStore';
+import { errorSchema } from '../http/errors';
+import { stockKeyQuery } from '../http/queries';
+
+const schema = {
+  summary: `Daily bars, oldest first and forward-adjusted: the last ${MAX_BARS} at most`,
+  tags: ['market'],
+  querystring: z.object({
+    code: stockKeyQuery,
+    days: z.coerce.number().int().positive().default(MAX_BARS),
+  }),
+  response: { 200: z.array(stockIdSchema.extend(barSchema.shape)), '4xx': errorSchema },
+};
+
+export const barsRoutes: Service = (app, { market }) => {
+  app.get('/bars', { schema }, ({ query: { code, days } }) => {
+    const stock = idOf(code);
+    return market.bars
+      .of(code)
+      .slice(-days)
+      .map((bar) => ({ ...stock, ...bar }));
+  });
+};

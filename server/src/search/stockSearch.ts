@@ -1,0 +1,91 @@
+import { boardOf, keyOf, parseMarket, parseStockId } from '@stock-voice-alert/core/market';
+import type { Stock } from '@stock-voice-alert/core/model';
+import type { Listing } from '../feed/archive';
+import type { MarketState } from '../feed/marketState';
+import { fold, type Glyph, spell, typedUpTo } from './spelling';
+
+const MAX_RESULTS = 30;
+
+/** How well a stock fits a query, best first. */
+const FIT = { stock: 0, whole: 1, start: 2, inside: 3, none: Infinity };
+/** Puts a match by a rare reading just behind the same match by the usual one. */
+const RARE_READING = 0.5;
+/** Marks of status that exchanges put before a name, and that people leave out. */
+const STATUS_MARK = /^(\*?ST|XD|XR|DR|[NCS])(?=\p{Script=Han})/u;
+
+interface Spelled {
+  glyphs: Glyph[];
+  /** How many glyphs the status mark takes. */
+  mark: number;
+}
+
+function fitBy({ glyphs, mark }: Spelled, query: string, by: 'usual' | 'any'): number {
+  let best = FIT.none;
+  for (let at = 0; at < glyphs.length; at++) {
+    const end = typedUpTo(glyphs, at, query, by);
+    if (end < 0) continue;
+    const fromStart = end === glyphs.length ? FIT.whole : FIT.start;
+    best = Math.min(best, at === 0 || at === mark ? fromStart : FIT.inside);
+  }
+  return best;
+}
+
+function nameFit(name: Spelled, query: string): number {
+  const byAny = fitBy(name, query, 'any');
+  return byAny === FIT.none ? byAny : Math.min(byAny + RARE_READING, fitBy(name, query, 'usual'));
+}
+
+/** Reads a whole or partial code, with or without its market. */
+function codeMatcher(query: string): (stock: Listing) => number {
+  const [, before, digits, after] = /^([a-z]*)(\d{1,6})([a-z]*)$/.exec(query) ?? [];
+  const prefix = before || after;
+  const market = prefix ? parseMarket(prefix) : undefined;
+  if (!digits || (prefix && !market)) return () => FIT.none;
+  const meant = parseStockId(query);
+  return (stock) => {
+    if (market && stock.market !== market) return FIT.none;
+    if (stock.code === digits) return stock.market === meant?.market ? FIT.stock : FIT.whole;
+    if (stock.code.startsWith(digits)) return FIT.start;
+    return stock.code.includes(digits) ? FIT.inside : FIT.none;
+  };
+}
+
+/** Finds stocks by code, by name in either script, by pinyin or by initials, or by a mix. */
+export class StockSearch {
+  private readonly names = new Map<string, Spelled>();
+
+  constructor(private readonly market: MarketState) {}
+
+  find(text: string): Stock[] {
+    const query = fold(text);
+    if (query === '') return [];
+    const codeFit = codeMatcher(query);
+    const found = [];
+    for (const stock of this.market.stocks.all()) {
+      const byName = stock.name ? nameFit(this.spelled(stock.name), query) : FIT.none;
+      const fit = Math.min(codeFit(stock), byName);
+      if (fit !== FIT.none) found.push({ stock, fit, size: this.prominence(stock) });
+    }
+    return found
+      .sort((a, b) => a.fit - b.fit || b.size - a.size || +a.stock.code - +b.stock.code)
+      .slice(0, MAX_RESULTS)
+      .map(({ stock: { code, market, name = code, sector } }) => ({ code, market, name, sector }));
+  }
+
+  /** Spells a name ahead of the first search. */
+  spelled(name: string): Spelled {
+    let spelled = this.names.get(name);
+    if (!spelled) {
+      spelled = { glyphs: spell(name), mark: fold(STATUS_MARK.exec(name)?.[0] ?? '').length };
+      this.names.set(name, spelled);
+    }
+    return spelled;
+  }
+
+  /** Of equal matches, the larger company is the likelier one, and an index the least likely. */
+  private prominence(stock: Listing): number {
+    if (boardOf(stock) === 'index') return -1;
+    const quote = this.market.quote(keyOf(stock));
+    return (stock.floatShares ?? 0) * (quote?.price ?? 1) || (quote?.amount ?? 0);
+  }
+}
