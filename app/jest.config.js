@@ -22,6 +22,9 @@ module.exports = {
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 60_000,
+  // Reanimated still stops its frame callbacks after a test file has ended.
+  testEnvironmentOptions: { globalsCleanup: 'off' },
+  setupFilesAfterEnv: ['<rootDir>/jest/quietAnimations.js'],
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/jest/nativeModules.js'],
   moduleNameMapper: {

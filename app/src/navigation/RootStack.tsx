@@ -9,6 +9,7 @@ import { ChannelTypesScreen } from '../screens/channels/ChannelTypesScreen';
 import { BroadcastSettingsScreen } from '../screens/settings/BroadcastSettingsScreen';
 import { SoundCheckScreen } from '../screens/settings/SoundCheckScreen';
 import { StockDetailScreen } from '../screens/stock/StockDetailScreen';
+import { EditWatchlistScreen } from '../screens/watchlist/EditWatchlistScreen';
 import { ImportWatchlistScreen } from '../screens/watchlist/ImportWatchlistScreen';
 import { SearchScreen } from '../screens/watchlist/SearchScreen';
 import { useAppSelector } from '../store/hooks';
@@ -28,6 +29,7 @@ export function RootStack() {
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="EditWatchlist" component={EditWatchlistScreen} />
           <Stack.Screen name="StockDetail" component={StockDetailScreen} />
           <Stack.Screen name="ImportWatchlist" component={ImportWatchlistScreen} />
           <Stack.Screen name="BroadcastSettings" component={BroadcastSettingsScreen} />

@@ -9,7 +9,8 @@ import type { RootState } from '../store/store';
 
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
-const OTHER_ROUTES = `Tabs SignIn Account Search StockDetail ImportWatchlist BroadcastSettings
+const OTHER_ROUTES =
+  `Tabs SignIn Account Search EditWatchlist StockDetail ImportWatchlist BroadcastSettings
   SoundCheck Alerts AlertEditor Channels ChannelTypes`.split(/\s+/);
 
 interface Options {

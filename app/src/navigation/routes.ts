@@ -13,6 +13,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Account: undefined;
   Search: undefined;
+  EditWatchlist: undefined;
   StockDetail: { key: StockKey };
   ImportWatchlist: undefined;
   BroadcastSettings: undefined;

@@ -1,13 +1,13 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { use, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useStrings } from '../../i18n';
 import { CardSlice, Inline, Row, RowGroup, Stack } from '../design';
 import { IconButton } from './Button';
 import { ScreenScroll } from './Screen';
 import { Sheet } from './Sheet';
-import { useMoves } from './useMoves';
+import { movedTo, readerActions, useMoves, type Place } from './useMoves';
 
 interface ReorderListProps<T> {
   items: readonly T[];
@@ -18,40 +18,29 @@ interface ReorderListProps<T> {
   onReorder: (items: T[]) => void;
 }
 
-interface PlaceProps {
-  name: string;
-  index: number;
-  total: number;
-  onMove: (to: number) => void;
-}
-
-function Handle({ name, index, total, onMove, onPress }: PlaceProps & { onPress: () => void }) {
+function Handle({ onPress, ...place }: Place & { onPress: () => void }) {
   const t = useStrings('common');
-  const moves = useMoves(index, total);
+  const moves = useMoves(place);
   return (
     <Sortable.Handle>
       <IconButton
         icon={GripVertical}
         tone="quiet"
-        label={t('reorder', { name, place: index + 1, total })}
+        label={t('reorder', { name: place.name, place: place.index + 1, total: place.total })}
         onPress={onPress}
-        accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const move = moves.find(({ name }) => name === nativeEvent.actionName);
-          if (move) onMove(move.to);
-        }}
+        {...readerActions(moves)}
       />
     </Sortable.Handle>
   );
 }
 
-function MoveSheet({ name, index, total, onMove, onClose }: PlaceProps & { onClose: () => void }) {
-  const moves = useMoves(index, total);
+function MoveSheet({ onClose, ...place }: Place & { onClose: () => void }) {
+  const moves = useMoves(place);
   return (
-    <Sheet visible title={name} onClose={onClose}>
+    <Sheet visible title={place.name} onClose={onClose}>
       <RowGroup>
-        {moves.map(({ label, icon, to }) => (
-          <Row key={label} title={label} icon={icon} chevron={false} onPress={() => onMove(to)} />
+        {moves.map(({ label, icon, run }) => (
+          <Row key={label} title={label} icon={icon} chevron={false} onPress={run} />
         ))}
       </RowGroup>
     </Sheet>
@@ -69,22 +58,18 @@ export function ReorderList<T>({
   renderItem,
   onReorder,
 }: ReorderListProps<T>) {
-  const t = useStrings('common');
   const scroller = use(ScreenScroll);
   const [pressed, setPressed] = useState<T>();
   const dragged = useRef(false);
 
-  const placeOf = (item: T): PlaceProps => ({
-    name: nameOf(item),
-    index: items.findIndex((other) => keyOf(other) === keyOf(item)),
-    total: items.length,
-    onMove(to) {
-      const others = items.filter((other) => keyOf(other) !== keyOf(item));
-      onReorder([...others.slice(0, to), item, ...others.slice(to)]);
+  const placeOf = (item: T): Place => {
+    const index = items.findIndex((other) => keyOf(other) === keyOf(item));
+    const onMove = (to: number) => {
+      if (index >= 0) onReorder(movedTo(items, index, to));
       setPressed(undefined);
-      AccessibilityInfo.announceForAccessibility(t('moved', { name: nameOf(item), place: to + 1 }));
-    },
-  });
+    };
+    return { name: nameOf(item), index, total: items.length, onMove };
+  };
   // The drag takes the touch at once, so a drag that went nowhere is a press.
   const press = (item: T | undefined) => {
     if (!dragged.current && items.length > 1) setPressed(item);

@@ -15,14 +15,9 @@ const THUMB_TRAVEL = 20;
 
 function SwitchMark({ checked }: { checked: boolean }) {
   const styles = useStyles();
-  const slide = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(checked ? THUMB_TRAVEL : 0, { duration: motion.quick }) },
-      ],
-    }),
-    [checked],
-  );
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(checked ? THUMB_TRAVEL : 0, { duration: motion.quick }) }],
+  }));
   return (
     <View style={[styles.track, checked && styles.filled]}>
       <Animated.View style={[styles.thumb, checked && styles.thumbOn, slide]} />

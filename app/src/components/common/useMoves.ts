@@ -2,10 +2,24 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import { AccessibilityInfo, type AccessibilityActionEvent } from 'react-native';
 import { useStrings } from '../../i18n';
 
-/** The places that an item of a list can go without being dragged. */
-export function useMoves(index: number, total: number) {
+export interface Place {
+  name: string;
+  index: number;
+  total: number;
+  onMove: (to: number) => void;
+}
+
+export function movedTo<T>(items: readonly T[], from: number, to: number): T[] {
+  const moved = [...items];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved;
+}
+
+/** The ways that an item of a list can move without being dragged. */
+export function useMoves({ name, index, total, onMove }: Place) {
   const t = useStrings('common');
   const moves = [
     { name: 'moveUp', icon: ArrowUp, to: index - 1 },
@@ -15,5 +29,21 @@ export function useMoves(index: number, total: number) {
   ] as const;
   return moves
     .filter(({ to }) => to !== index && to >= 0 && to < total)
-    .map((move) => ({ ...move, label: t(move.name) }));
+    .map(({ to, ...move }) => ({
+      ...move,
+      label: t(move.name),
+      run() {
+        onMove(to);
+        AccessibilityInfo.announceForAccessibility(t('moved', { name, place: to + 1 }));
+      },
+    }));
 }
+
+/** Props that list actions in VoiceOver's rotor and TalkBack's menu. */
+export const readerActions = (
+  actions: readonly { name: string; label: string; run: () => void }[],
+) => ({
+  accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+  onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
+    actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+});

@@ -1,0 +1,114 @@
+import { keyOf } from '@stock-voice-alert/core/market';
+import type { WatchItem } from '@stock-voice-alert/core/model';
+import { joinClauses, percentMove } from '@stock-voice-alert/core/phrasing';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Bell from 'lucide-react-native/icons/bell';
+import { View } from 'react-native';
+import { selectAlertsOf } from '../../features/alerts/alertsSlice';
+import { useListenerView } from '../../features/listening/hooks';
+import { useLabel, useScript, useShownLanguage, useStrings } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { makeStyles, radius, space, useColors, useLargeText } from '../../theme';
+import { Badge, Figure, Icon, Inline, Stack, Tap, Text, type TapProps } from '../design';
+import { percentText, priceText, tickerOf } from '../market/figures';
+import { useQuoteLook } from '../market/useQuoteLook';
+
+/** One watched stock. It alone listens to its quote, so a new price redraws no other row. */
+export function QuoteRow({ item, ...tap }: TapProps & { item: WatchItem }) {
+  const styles = useStyles();
+  const { tint } = useColors();
+  const t = useStrings('watchlist');
+  const label = useLabel();
+  const language = useShownLanguage();
+  const name = useScript()(item.name);
+  const stacked = useLargeText();
+  const key = keyOf(item);
+  const { price, changePct, tone, stale, notes } = useQuoteLook(key);
+  const alerts = useAppSelector((state) => selectAlertsOf(state, key).length);
+  const beingRead = useListenerView((view) => view.sentence?.key === key);
+  const missingBars = useListenerView((view) => view.missingBars.includes(key));
+  const badges = missingBars
+    ? [...notes, { label: t('missingBars'), tone: 'caution' as const }]
+    : notes;
+
+  // Being read is left out: a name that changes makes a screen reader talk over the read-out.
+  const spoken = [
+    name,
+    item.code,
+    price ? priceText(item, price) : t('noQuote'),
+    changePct !== undefined && label(percentMove(changePct)),
+    !!price && stale && t('notCurrent'),
+    ...badges.map((badge) => badge.label),
+    alerts > 0 && t('alertCount', { count: alerts }),
+  ].filter((part) => part !== false);
+
+  return (
+    <Tap
+      aria-label={joinClauses(spoken, language)}
+      {...{ 'aria-current': beingRead || undefined }}
+      testID={`stock-${key}`}
+      {...tap}
+      style={[styles.row, stacked && styles.stacked, beingRead && styles.beingRead]}
+    >
+      <Stack grow={!stacked} style={styles.words}>
+        <Inline gap="xs">
+          <Text variant="heading" numberOfLines={2} style={styles.name}>
+            {name}
+          </Text>
+          {beingRead && <Icon icon={AudioLines} tone="brand" size={16} />}
+        </Inline>
+        <Inline wrap style={styles.details}>
+          <Text variant="caption" tone="quiet">
+            {tickerOf(item)}
+          </Text>
+          {alerts > 0 && (
+            <Inline style={styles.alerts}>
+              <Icon icon={Bell} tone="quiet" size={12} />
+              <Text variant="caption" tone="quiet">
+                {alerts}
+              </Text>
+            </Inline>
+          )}
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </Inline>
+      </Stack>
+      <View style={[styles.figures, stacked && styles.figuresInLine]}>
+        <Figure variant="heading" tone={tone}>
+          {priceText(item, price)}
+        </Figure>
+        <View style={[styles.move, { backgroundColor: tint[tone] }]}>
+          <Figure variant="label" tone={tone}>
+            {percentText(changePct)}
+          </Figure>
+        </View>
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  beingRead: { backgroundColor: colors.tint.brand },
+  words: { gap: 2 },
+  name: { flexShrink: 1 },
+  details: { minHeight: 22, columnGap: 6, rowGap: 2 },
+  alerts: { gap: 2 },
+  figures: { alignItems: 'flex-end', gap: 2 },
+  figuresInLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  move: {
+    minWidth: 68,
+    alignItems: 'flex-end',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.badge,
+  },
+}));

@@ -1,0 +1,60 @@
+import { keyOf } from '@stock-voice-alert/core/market';
+import Import from 'lucide-react-native/icons/import';
+import Trash from 'lucide-react-native/icons/trash';
+import { Button, IconButton, ReorderList, Screen } from '../../components/common';
+import { Row, Text } from '../../components/design';
+import { tickerOf } from '../../components/market/figures';
+import { useWatchlistEdits } from '../../components/watchlist/useWatchlistEdits';
+import { reorderWatchlist, selectWatchlist } from '../../features/watchlist/watchlistSlice';
+import { useScript, useStrings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+
+export function EditWatchlistScreen() {
+  const t = useStrings('watchlist');
+  const common = useStrings('common');
+  const script = useScript();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const items = useAppSelector(selectWatchlist);
+  const { removeWithUndo } = useWatchlistEdits();
+  return (
+    <Screen
+      title={t('edit')}
+      leading={
+        <IconButton
+          icon={Import}
+          label={t('transfer')}
+          onPress={() => navigation.navigate('ImportWatchlist')}
+        />
+      }
+      actions={
+        <Button small variant="secondary" label={common('done')} onPress={navigation.goBack} />
+      }
+    >
+      <Text variant="hint" tone="quiet">
+        {t(items.length > 0 ? 'editHint' : 'empty')}
+      </Text>
+      <ReorderList
+        items={items}
+        keyOf={keyOf}
+        nameOf={(item) => script(item.name)}
+        onReorder={(ordered) => dispatch(reorderWatchlist(ordered.map(keyOf)))}
+        renderItem={(item) => (
+          <Row
+            title={script(item.name)}
+            hint={tickerOf(item)}
+            controls={
+              <IconButton
+                icon={Trash}
+                tone="caution"
+                label={t('remove', { name: script(item.name) })}
+                onPress={() => removeWithUndo(keyOf(item))}
+              />
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}
