@@ -11,6 +11,9 @@ import { isChinese, speakable } from './speakable';
 const CHINESE = { piece: 30, item: 105, stretched: 125 };
 const ENGLISH = { piece: 110, item: 340, stretched: 400 };
 
+/** A shorter headline is the name of a column, and tells nothing by itself. */
+const SHORT_HEADLINE = 10;
+
 const lengthOf = (sentences: readonly string[]): number => sentences.join('').length;
 
 /** The sentence without the opening clauses that the headline has just said. */
@@ -26,8 +29,15 @@ function afterHeadline(sentence: string, headline: string): string {
   return sentence;
 }
 
+/** Whether a sentence holds the headline word for word, or a long one with a few words put in. */
+function retells(sentence: string, headline: string): boolean {
+  if (headline.length < SHORT_HEADLINE) return headline.length > 3 && sentence.includes(headline);
+  let at = 0;
+  return [...headline].every((letter) => (at = sentence.indexOf(letter, at) + 1) > 0);
+}
+
 /** Headline and body as whole sentences, with the headline said once. */
-export function storyParts({ title, body }: Pick<NewsItem, 'title' | 'body'>, chinese: boolean) {
+function storyParts({ title, body }: Pick<NewsItem, 'title' | 'body'>, chinese: boolean) {
   const limits = chinese ? CHINESE : ENGLISH;
   const headline = splitSentences(speakable(title, chinese));
   const sentences = splitSentences(speakable(body, chinese));
@@ -41,8 +51,7 @@ export function storyParts({ title, body }: Pick<NewsItem, 'title' | 'body'>, ch
 
   // A body that opens with the headline inside a longer sentence takes the headline's place.
   const [first = ''] = rest;
-  const isInFirst = letters.length > 3 && lettersOf(first).includes(letters);
-  if (!isInFirst) return { headline, rest };
+  if (!retells(lettersOf(first), letters)) return { headline, rest };
   return first.length <= limits.stretched
     ? { headline, lead: [first], rest: rest.slice(1) }
     : { headline, rest: [] };
@@ -75,8 +84,13 @@ export function readPart(
   const read = [...opening];
   for (const [index, sentence] of (headlineOnly ? [] : rest).entries()) {
     const room = index === 0 && lead === headline ? limits.stretched : limits.item;
-    if (lengthOf(read) + sentence.length > room) break;
-    read.push(sentence);
+    if (lengthOf(read) + sentence.length <= room) {
+      read.push(sentence);
+      continue;
+    }
+    if (lengthOf(read) < SHORT_HEADLINE)
+      read.push(shortened(sentence, limits.item - SHORT_HEADLINE));
+    break;
   }
   return read;
 }

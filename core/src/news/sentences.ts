@@ -37,8 +37,8 @@ export function trimmed(piece: string): string {
 
 /** A figure with its sign and unit, or a Latin word. */
 const UNBREAKABLE =
-  /[涨跌负第]?[A-Za-z\d][A-Za-z\d.%&'/-]*[万亿千百多余]*(?:个百分点|个基点|[美港欧日]元|[元点分手股只家个倍吨年月日天])?(?:至(?=\d))?|[零一二两三四五六七八九十百千万亿]{2,}|[\ud800-\udbff]./g;
-const BEGINS_A_PHRASE = /^(?:以及|并且|关于|[及与和并或将已在对向为拟等])/;
+  /(?:\d+[年月])+\d+[月日]|[涨跌正负第]?[A-Za-z\d][A-Za-z\d.%&'/-]*[万亿千百多余]*(?:个百分点|个基点|[美港欧日]元|[元点分手股只家个倍吨年月日天])?(?:至(?=\d))?|[零一二两三四五六七八九十百千万亿]{2,}|[\ud800-\udbff]./g;
+const BEGINS_A_PHRASE = /^(?:以及|并且|关于|[及与和并或将已在对向为拟])/;
 
 /** How much it hurts the ear to break before this position. */
 function breakCost(text: string, at: number): number {
@@ -47,14 +47,18 @@ function breakCost(text: string, at: number): number {
   if (/[。！？；]”?$/.test(text.slice(Math.max(0, at - 2), at))) return 0;
   if (/[，,;]/.test(before)) return 4;
   if (/[：:]/.test(before)) return 6;
-  if (before === '、') return 20;
+  if (before === '、') return 35;
   if (before === ' ' || before === CLOSING_QUOTE || text.charAt(at) === OPENING_QUOTE) return 80;
   if (before === '的' || BEGINS_A_PHRASE.test(text.slice(at, at + 2))) return 100;
-  if (/\d/.test(text.charAt(at)) || /[%元]|公司|集团/.test(text.slice(at - 2, at))) return 140;
+  if (/\d/.test(text.charAt(at)) || /[%元]|公司|集团|表示|宣布|预计/.test(text.slice(at - 2, at)))
+    return 140;
   return 200;
 }
 
 const PIECE_COST = 10;
+/** A word or two by themselves sound like a stammer. */
+const STUB_LENGTH = 4;
+const STUB_COST = 30;
 const QUOTATION_COST = 60;
 const UNBREAKABLE_COST = 2000;
 
@@ -76,7 +80,8 @@ export function fitted(sentence: string, limit: number): string[] {
     const room = limit + (/[，、：；。,;: ]/.test(text.charAt(end - 1)) ? 1 : 0);
     let choice = { cost: Infinity, from: 0 };
     for (let from = Math.max(0, end - room); from < end; from++) {
-      const unevenness = 10 * (1 - (end - from) / room) ** 2;
+      const unevenness =
+        10 * (1 - (end - from) / room) ** 2 + (end - from <= STUB_LENGTH ? STUB_COST : 0);
       const cost = (best[from]?.cost ?? 0) + (from && (costs[from] ?? 0)) + PIECE_COST + unevenness;
       if (cost < choice.cost) choice = { cost, from };
     }

@@ -1,5 +1,7 @@
 /** Signs, dates, ranges and units as a newsreader says them. Digits stay digits. */
 
+import { signsAsWords } from './signedFigures';
+
 type Rule = readonly [RegExp, string | ((match: string, ...groups: string[]) => string)];
 
 const applied = (rules: readonly Rule[], text: string): string =>
@@ -61,40 +63,10 @@ const NUMBER = String.raw`\d+(?:\.\d+)?`;
 const SCALE = '[万亿萬億千]{0,2}';
 const DASH = '[-–—~～]{1,2}';
 /** What can end the first half of a range. */
-const RANGE_UNIT = '(?:%|[万亿萬億]?[美港]?元|[万亿萬億年月日时点倍岁天周级度吨股]|季度)';
+const RANGE_UNIT =
+  '(?:%|[万亿萬億]?[美港]?元|[万亿萬億]?[股吨台辆桶]|[万亿萬億年月日时点倍岁天周级度]|季度|[千兆吉][瓦伏]时?|个基点|个百分点|个月|毫米|公里)';
 const PER =
   '股|份|吨|噸|桶|盎司|克|千克|公斤|斤|磅|升|瓦|瓦时|千瓦时|兆瓦时|度|平方米|立方米|平米|米|片|颗|只|个|台|辆|件|瓶|箱|张|人|次|手|枚|头|年|月|周|日|天|小时|秒|蒲式耳|加仑|百万英热';
-
-const RISING = /(?:涨|漲|升|增|增长|增加|上调|提高|流入)(?:幅|了|超|逾|约|近|达)?$/;
-const FALLING = /(?:(?<![涨漲])跌|降|减|减少|下滑|下调|回落|亏损|流出)(?:幅|了|超|逾|约|近|达)?$/;
-const COMPARED = /(?:同比|环比|環比)$/;
-/** After these a signed percentage is a level, and calling it a rise or a fall would be untrue. */
-const LEVEL =
-  /(?:[率值为為是至到达達报報于於从從由约約在幅差速长比和与]|预期|预估|预测|ROE|[CP]PI|GDP)[:：]?$/;
-
-function signWord(sign: string, before: string, isPercent: boolean): string {
-  const isMinus = sign !== '+';
-  if ((isMinus ? FALLING : RISING).test(before)) return '';
-  if (COMPARED.test(before)) return isMinus ? '下降' : '增长';
-  if (!isPercent || LEVEL.test(before) || RISING.test(before)) return isMinus ? '负' : '';
-  return isMinus ? '跌' : '涨';
-}
-
-const SIGNED = new RegExp(
-  String.raw`(?<![\d%+]|[A-Za-z](?=.[\d.]+(?![\d.%]))) ?([+-])(?=${NUMBER}(%?))`,
-  'g',
-);
-
-const signsAsWords = (text: string): string =>
-  text.replace(SIGNED, (_, sign: string, percent: string, at: number) => {
-    const before = text.slice(Math.max(0, at - 8), at).replace(/[ (（]$/, '');
-    // 互联网+5G joins two things.
-    if (sign === '+' && !percent && /^ ?\+\d+[A-Za-z]/.test(text.slice(at, at + 8))) return '加';
-    // 歼-20 is a model, where 净利润-20亿 is a loss.
-    if (sign === '-' && !percent && /[歼运直轰苏图米伊尔安星箭号素钴碳氦铀]$/.test(before))
-      return '';
-    return (/\d$/.test(before) ? '，' : '') + signWord(sign, before, percent === '%');
-  });
 
 const SHARED: readonly Rule[] = [
   [
@@ -108,12 +80,18 @@ const SHARED: readonly Rule[] = [
 
 const CHINESE_BEFORE_SIGNS: readonly Rule[] = [
   [/(?<!\d)((?:19|20)\d\d)([-/.])(\d\d?)\2(\d\d?)(?!\d)/g, '$1年$3月$4日'],
-  [/(?<![\d.])0(?=\d[月日时])/g, ''],
+  [/(?<![\d.:])0(?=\d[月日时])/g, ''],
   [
-    /(?<![\d:])([01]?\d|2[0-4]):([0-5]\d)(?::[0-5]\d)?(?![\d%]|的?比例)分?/g,
+    /(?<![\d:])([01]?\d|2[0-4]):([0-5]\d)(?::[0-5]\d)?(?![\d%]|的?比例)[分时]?/g,
     (_, hour, minute) => `${Number(hour)}点${minute === '00' ? '' : `${minute}分`}`,
   ],
-  [/(?<=\d):(?=\d)/g, '比'],
+  [/(?<=\d):(?=\d{1,3}(?!\d))/g, '比'],
+  // A range never runs downward, so this is a score or a vote.
+  [
+    /(?<![\w.-])(\d)-(\d)(?![\w.%-])/g,
+    (all, one, other) => (one >= other ? `${one}比${other}` : all),
+  ],
+  [/(?<=20\d\d)\/(?=(?:20)?\d\d(?:年|财年|榨季))/g, '至'],
   [/(?<![A-Za-z\d])((?:20)?\d\d)(Q[1-4]|H[12])(?![A-Za-z\d])/g, '$1年$2'],
   [
     /(?<![A-Za-z\d]|奥迪|哈弗)(?:Q[1-4]|(?<=年)H[12])(?![A-Za-z\d])(?:季度)?/g,
@@ -146,7 +124,12 @@ const CHINESE_BEFORE_SIGNS: readonly Rule[] = [
     ),
     '至',
   ],
-  [new RegExp(String.raw`(?<=\d%|(?<![\d.])\d{1,3}(?:\.\d+)?)${DASH}(?=${NUMBER}%)`, 'g'), '至'],
+  [new RegExp(String.raw`(?<=\d%)${DASH}(?=${NUMBER}%)`, 'g'), '至'],
+  // 10-15% is a range, and 科创50-1.2% a fall.
+  [
+    new RegExp(String.raw`(?<![\d.])(${NUMBER})${DASH}(?=(${NUMBER})%)`, 'g'),
+    (all, from, to) => (Number(from) < Number(to) ? `${from}至` : all),
+  ],
   [/(?<=\d%) [-–~～] (?=\d)|(?<=\d) ?[~～] ?(?=\d)/g, '至'],
   [/(?<=\d)(?=[+-][\d.]+%)/g, ' '],
   [/(?<=[\dTN])\+(?=\d+(?![\d.%]))/g, '加'],

@@ -17,15 +17,20 @@ export const isChinese = (text: string): boolean =>
 
 const withChinesePauses = (text: string): string =>
   text
-    .replace(/[(（]\s*[)）]/g, '')
+    .replace(/[(（]\s*[)）]|[®™©‘’]|[(（](?:不?含|含本数|含税)[)）]/g, '')
+    // A gloss says the name or the day over again.
+    .replace(/(?<=\p{Script=Han}[”》]?)[(（][A-Za-z][A-Za-z .,&'-]*[)）]/gu, '')
+    .replace(/(?<=[今昨明][天日晚])[(（][\d月]+日[)）]/g, '')
+    .replace(/和\/或/g, '或')
     .replace(
-      /(?<=^|[\n。])[(（]?(?:\d{1,2}[)）、]|\d{1,2}\.(?!\d)|[一二三四五六七八九十][)）])/g,
+      /(?<=^|[\n。；：] ?)[(（]?(?:\d{1,2}[)）、]|\d{1,2}\.(?!\d)|[一二三四五六七八九十][)）])/g,
       '',
     )
     .replace(/[①-⑳]/g, '；')
     .replace(/(?<=^|\n)[【[]([^【】[\]\n]*)[】\]]/g, '$1\n')
     // A short aside reads as part of its phrase; a longer one is set off by pauses.
-    .replace(/[(（]([\p{Script=Han}]{1,4}|[A-Za-z]{1,6})[)）]/gu, '$1')
+    .replace(/[(（]([\p{Script=Han}]{1,4}|[A-Za-z]{1,6}|[TN]加\d)[)）]/gu, '$1')
+    .replace(/[(（]([^()（）\n]*)[)）](?=的)/g, '，$1')
     .replace(/[()（）|｜丨]|[—–]+|-{2,}|…+|\.{3,}| - /g, '，')
     .replace(/[「『]/g, '“')
     .replace(/[」』]/g, '”')
@@ -39,7 +44,10 @@ const withChinesePauses = (text: string): string =>
     .replace(/(?<![A-Za-z\d])\.(?!\d)|(?<=\d)\.(?= |$)/g, '。')
     .replace(/ +/g, ' ')
     // Headlines pause with a space, while typesetters also put one around figures and Latin words.
-    .replace(/(?<=[\p{Script=Han}%”]) (?=[\p{Script=Han}“])|(?<=[%\d]) (?=\d)/gu, '，')
+    .replace(
+      /(?<=[\p{Script=Han}%”]) (?=\p{Script=Han})|(?<=[%\d]) (?=\d)|(?<=%) (?=[A-Z])/gu,
+      '，',
+    )
     .replace(/(?<=\p{Script=Han}{2}) (?=[A-Za-z\d.%]+\p{Script=Han})/gu, '，')
     .replace(/(?<![A-Za-z\d.]) | (?![A-Za-z\d])/g, '')
     .replace(/[，、：；]*([。！？；])[，、：；。！？]*/g, '$1')

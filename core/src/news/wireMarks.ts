@@ -10,6 +10,7 @@ const POINTER = String.raw`(?:更多|[详詳][情细細]|全文|原文|内容|[�
 const LINK = new RegExp(String.raw`(?:${POINTER}[:： ]{0,2}){0,5}(?:${ADDRESS})`, 'gi');
 
 const OUTLET = String.raw`[\p{Script=Han}A-Za-z\d·]{0,10}`;
+/** Ends in a bare 日, so that `${DAY}?` makes only that character optional. */
 const DAY = String.raw`(?:\d{4}年)?\d{1,2}月\d{1,2}日`;
 const STARTS = String.raw`(?<=^|[\n】\]。])\s?`;
 const DATELINE = new RegExp(
@@ -18,7 +19,7 @@ const DATELINE = new RegExp(
     [
       // 电 must not begin a word such as 电力.
       String.raw`${OUTLET}? ?${DAY} ?(?:[电電讯訊]|消息|快[讯訊]|[报報]道)(?=[,，:：(（丨|｜\s])`,
-      String.raw`${OUTLET}[社网網报報]${OUTLET}?${DAY}[电電讯訊](?![力池网子动商影视信价器气])`,
+      String.raw`${OUTLET}[社网網报報]${OUTLET}?${DAY}?[电電讯訊](?![力池网子动商影视信价器气])`,
       String.raw`${OUTLET}(?:[社网網报報]|[财財][经經]|APP)[讯訊电電](?=[,，:：(（\s])`,
       String.raw`${OUTLET}${DAY}(?=[丨|｜])`,
       String.raw`《[^《》]{2,8}》\d{1,2}(?:月\d{1,2})?日[讯訊电電]`,
