@@ -1,0 +1,107 @@
+import {
+  AFTERNOON_OPENS,
+  AUCTION_MATCHES,
+  CLOSING_AUCTION_OPENS,
+  DAY,
+  MARKET_CLOSES,
+  MINUTE,
+  MORNING_CLOSES,
+  MORNING_OPENS,
+  SECOND,
+  timeOfDay,
+} from '@stock-voice-alert/core/calendar';
+import type { Overview } from './overview';
+import { NO_TURNS, type Turn, type Turns, turningPoints } from './turningPoints';
+
+/** The exchanges' prints take a few seconds to arrive after a bell. */
+const SETTLES_IN = 15 * SECOND;
+/** Each is given once a day, at the first look within its hours that has figures. */
+const SET_PIECES = [
+  { topic: 'auction', from: AUCTION_MATCHES + SETTLES_IN, until: MORNING_OPENS },
+  { topic: 'open', from: MORNING_OPENS + MINUTE, until: MORNING_OPENS + 5 * MINUTE },
+  { topic: 'lunch', from: MORNING_CLOSES + SETTLES_IN, until: AFTERNOON_OPENS },
+  { topic: 'close', from: MARKET_CLOSES + SETTLES_IN, until: DAY },
+] as const;
+
+const PULSE_EVERY = 10 * MINUTE;
+/** A market that has moved this much gets its pulse in half the time. */
+const LIVELY_INDEX_PCT = 0.3;
+const LIVELY_SHARE_OF_STOCKS = 0.15;
+
+export type Summary = { topic: (typeof SET_PIECES)[number]['topic'] | 'pulse' };
+export type Bulletin = Summary | Turn;
+
+export const isSetPiece = (bulletin: Bulletin): boolean =>
+  SET_PIECES.some(({ topic }) => topic === bulletin.topic);
+
+/** What the commentary remembers of one trading day. */
+export interface Rundown {
+  given: readonly Summary['topic'][];
+  lastSummary?: Overview;
+  turns: Turns;
+}
+
+export const NEW_DAY: Rundown = { given: [], turns: NO_TURNS };
+
+/** The first minute of a session is too unsettled, and the closing auction's prices are no trades. */
+function isSettledTrading(now: number): boolean {
+  const time = timeOfDay(now);
+  return (
+    (time >= MORNING_OPENS + MINUTE && time < MORNING_CLOSES) ||
+    (time >= AFTERNOON_OPENS + MINUTE && time < CLOSING_AUCTION_OPENS)
+  );
+}
+
+const setPieceDue = ({ given }: Rundown, now: number) =>
+  SET_PIECES.find(
+    ({ topic, from, until }) =>
+      timeOfDay(now) >= from && timeOfDay(now) < until && !given.includes(topic),
+  );
+
+/** Whether an overview taken now could lead to a bulletin. */
+export const isWorthALook = (rundown: Rundown, now: number): boolean =>
+  isSettledTrading(now) || setPieceDue(rundown, now) !== undefined;
+
+const figuresOf = ({ indexes, breadth }: Overview) =>
+  String([
+    indexes.map(({ changePct }) => changePct),
+    [breadth?.risers, breadth?.fallers, breadth?.limitUps, breadth?.limitDowns, breadth?.turnover],
+  ]);
+
+function isLively(last: Overview, { indexes, breadth }: Overview): boolean {
+  const indexMoved = indexes.some(({ key, changePct }) => {
+    const before = last.indexes.find((index) => index.key === key);
+    return !before || Math.abs(changePct - before.changePct) >= LIVELY_INDEX_PCT;
+  });
+  if (indexMoved || !breadth) return indexMoved;
+  const swing = Math.abs(breadth.risers - (last.breadth?.risers ?? Infinity));
+  return swing >= Math.max(3, breadth.stocks.length * LIVELY_SHARE_OF_STOCKS);
+}
+
+function isPulseDue(last: Overview | undefined, overview: Overview): boolean {
+  if (!last) return true;
+  const wait = isLively(last, overview) ? PULSE_EVERY / 2 : PULSE_EVERY;
+  return overview.now - last.now >= wait && figuresOf(overview) !== figuresOf(last);
+}
+
+/** What there is to say about this overview, and what to remember for the next. */
+export function nextBulletins(
+  rundown: Rundown,
+  overview: Overview,
+): { rundown: Rundown; bulletins: Bulletin[] } {
+  const { now, indexes, breadth } = overview;
+  if (indexes.length === 0 && !breadth) return { rundown, bulletins: [] };
+
+  const trading = isSettledTrading(now);
+  const { turns, found } = trading
+    ? turningPoints(rundown.turns, overview)
+    : { turns: rundown.turns, found: [] };
+  // A pulse gives way to a turning point, which would otherwise be told twice in one breath.
+  const wantsPulse = trading && found.length === 0 && isPulseDue(rundown.lastSummary, overview);
+  const topic = setPieceDue(rundown, now)?.topic ?? (wantsPulse ? 'pulse' : undefined);
+  if (!topic) return { rundown: { ...rundown, turns }, bulletins: found };
+  return {
+    rundown: { given: [...rundown.given, topic], lastSummary: overview, turns },
+    bulletins: [...found, { topic }],
+  };
+}
