@@ -1,3 +1,52 @@
 import type { Strings } from '../wording';
 
-export const news = {} satisfies Strings;
+export const news = {
+  kinds: { zh: '资讯分类', en: 'Kind of news' },
+  HOT: { zh: '热点新闻', en: 'Hot News' },
+  FINANCE: { zh: '财经新闻', en: 'Financial News' },
+  LIVE: { zh: '盘面直播', en: 'Live Commentary' },
+  readAloud: { zh: '自动朗读新消息', en: 'Read aloud new items' },
+  readsHeadlines: { zh: '只读标题', en: 'Headlines only' },
+  readsFull: { zh: '标题和正文', en: 'Headline and text' },
+  readsEverything: { zh: '全部消息', en: 'Everything' },
+  readsWatched: { zh: '只读我的自选股', en: 'Only my stocks' },
+  catchUp: { zh: '补听最新', en: 'Catch me up' },
+  nothingToCatchUp: {
+    zh: '没有符合朗读选项的消息',
+    en: 'No item fits your reading choices',
+  },
+  choices: { zh: '朗读选项', en: 'Choices' },
+  whichItems: { zh: '朗读范围', en: 'Which items' },
+  howMuch: { zh: '朗读长度', en: 'How much of each' },
+  noWatchedStocks: {
+    zh: '自选股还是空的，不会朗读任何消息。',
+    en: 'Your watchlist is empty, so nothing will be read.',
+  },
+  mutedWord: { zh: '屏蔽词', en: 'Muted words' },
+  mutedWordHint: {
+    zh: '含屏蔽词的消息照常显示，但不朗读。多个词用逗号分开。',
+    en: 'An item with one of these is shown but not read. Put commas between words.',
+  },
+  addWord: { zh: '添加屏蔽词', en: 'Add word' },
+  removeWord: { zh: '移除屏蔽词 {{word}}', en: 'Remove {{word}}' },
+  wordTooLong: { zh: '每个词最多 {{most}} 个字', en: 'A word has at most {{most}} characters' },
+  tooManyWords: { zh: '最多 {{most}} 个屏蔽词', en: 'At most {{most}} words can be muted' },
+  newItems: { zh: '{{count}} 条新消息', en: '{{count}} new items', enOne: '1 new item' },
+  unread: { zh: '未读', en: 'Unread' },
+  reading: { zh: '正在朗读', en: 'Reading now' },
+  watched: { zh: '自选', en: 'Watched' },
+  muted: { zh: '已屏蔽', en: 'Muted' },
+  playFrom: { zh: '从 {{time}} 这条开始朗读', en: 'Play from {{time}}' },
+  readThis: { zh: '朗读这条', en: 'Read this aloud' },
+  skip: { zh: '跳过这条', en: 'Skip this item' },
+  emptyLive: { zh: '还没有盘面直播', en: 'No commentary yet' },
+  emptyLiveHint: {
+    zh: '交易日 9:25 竞价结束后开始。打开自动朗读，有新消息就会读给你听。',
+    en: 'It starts at 09:25 Beijing time on trading days. Switch on reading to hear it as it comes.',
+  },
+  empty: { zh: '还没有新闻', en: 'No news yet' },
+  emptyHint: {
+    zh: '服务器收到新闻后会显示在这里。如果一直没有，请让服务器管理员添加新闻来源。',
+    en: 'Items appear as the server receives them. If none come, ask its operator to add a news feed.',
+  },
+} satisfies Strings;

@@ -1,0 +1,31 @@
+import { mentionsIn } from '@stock-voice-alert/core/news';
+import { Fragment, useMemo } from 'react';
+import { Text as Span } from 'react-native';
+import { selectWatchlist } from '../../features/watchlist/watchlistSlice';
+import { useAppSelector } from '../../store/hooks';
+import { makeStyles } from '../../theme';
+import { Text, type TextProps } from '../design';
+
+/** Text in which the names and codes of watched stocks stand out. */
+export function Highlighted({ text, ...look }: Omit<TextProps, 'children'> & { text: string }) {
+  const styles = useStyles();
+  const watchlist = useAppSelector(selectWatchlist);
+  const mentions = useMemo(() => mentionsIn(text, watchlist), [text, watchlist]);
+  return (
+    <Text {...look}>
+      {mentions.map(({ start, end }, index) => (
+        <Fragment key={start}>
+          {text.slice(mentions[index - 1]?.end ?? 0, start)}
+          <Span testID="watched-name" style={styles.watched}>
+            {text.slice(start, end)}
+          </Span>
+        </Fragment>
+      ))}
+      {text.slice(mentions.at(-1)?.end ?? 0)}
+    </Text>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  watched: { color: colors.brand, backgroundColor: colors.tint.brand, fontWeight: '600' },
+}));
