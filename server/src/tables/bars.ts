@@ -57,18 +57,16 @@ export function runsOf(rows: readonly Row[], problems: RowProblem[]): Map<StockK
 /** Every stock of the rows, with its latest name, sector and float. */
 export function listingsOf(rows: readonly Row[]): Listing[] {
   return Array.from(byStock(rows).values(), (own) =>
-    own
-      .sort(inTimeOrder)
-      .reduce<Listing | undefined>(
-        (known, { stock, name, sector, figures }) =>
-          mergeListing(known, {
-            code: stock.code,
-            market: stock.market,
-            name,
-            sector,
-            floatShares: floatOf(figures),
-          }),
-        undefined,
-      ),
+    own.sort(inTimeOrder).reduce<Listing | undefined>(
+      (known, { stock, name, sector, figures }) =>
+        mergeListing(known, {
+          code: stock.code,
+          market: stock.market,
+          name,
+          sector,
+          floatShares: floatOf(figures),
+        }),
+      undefined,
+    ),
   ).filter((listing) => listing !== undefined);
 }

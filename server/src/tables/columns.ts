@@ -58,16 +58,16 @@ type BookField = `${BookSide}${(typeof BOOK_LEVELS)[number]}${'' | 'Vol'}`;
 
 const BOOK_NAMES = BOOK_LEVELS.flatMap((level) =>
   (['bid', 'ask'] as const).flatMap((side): [BookField, string][] => {
-    const word = side === 'bid' ? '买' : '卖';
+    const [word, order] = side === 'bid' ? ['买', `buy${level}`] : ['卖', `sell${level}`];
     const [own, han, digit] = [side + level, word + '一二三四五'.charAt(level - 1), word + level];
     return [
       [
         `${side}${level}`,
-        `${own} ${own}price ${side}price${level} ${han} ${han}价 ${digit} ${digit}价`,
+        `${own} ${order} ${own}price ${side}price${level} ${han} ${han}价 ${digit} ${digit}价`,
       ],
       [
         `${side}${level}Vol`,
-        `${own}vol ${own}volume ${side}vol${level} ${side}volume${level} ${han}量 ${digit}量`,
+        `${own}vol ${order}vol ${own}volume ${side}vol${level} ${side}volume${level} ${han}量 ${digit}量`,
       ],
     ];
   }),
@@ -104,6 +104,8 @@ export function parseUnit(text: string): Unit | undefined {
 const IMPLIED_UNITS: [RegExp, Unit][] = [
   [/^(floatshare|circmv|(buy|sell)\w+amount)$/, { magnitude: 1e4, base: 1 }],
   [/^(floatshares|floatvalue|mainnetflow|(xl|l|m|s)net)$|净流入净额$/, { base: 1 }],
+  [/^(buy|sell)\dvol$/, { base: 1 }],
+  [/^总手$/, { base: 100 }],
 ];
 
 export interface Column extends Unit {

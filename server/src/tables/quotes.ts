@@ -19,7 +19,7 @@ function bookOf(figures: Figures, side: BookSide): Quote['bids'] {
 }
 
 /** A source with no flows for a stock writes 0 for all that was bought and sold. */
-function flowsOf(figures: Figures) {
+export function flowsOf(figures: Figures) {
   const known = figures.sBuy || figures.sSell || figures.mBuy || figures.mSell;
   const net = (bought?: number, sold?: number) =>
     known && bought !== undefined && sold !== undefined ? roundTo(bought - sold, 2) : undefined;

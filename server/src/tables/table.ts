@@ -132,12 +132,21 @@ function recordsIn(json: string): unknown[] {
   } catch (error) {
     throw new TableError(`It is not valid JSON: ${(error as Error).message}`);
   }
-  const lists = isRecord(parsed) ? Object.values(parsed).filter(Array.isArray) : [parsed];
-  if (lists.length === 1 && Array.isArray(lists[0])) return lists[0];
-  throw new TableError(`Its JSON is not a list of rows. It begins ${shown(json.trim())}.`);
+  const lists = (isRecord(parsed) ? Object.values(parsed) : [parsed]).filter(
+    (value): value is unknown[] => Array.isArray(value) && !value.some(Array.isArray),
+  );
+  const records = lists.length === 1 && lists[0] ? lists[0] : [parsed];
+  const isPair = (record: unknown): record is { item: string; value: unknown } =>
+    isRecord(record) && typeof record.item === 'string' && 'value' in record;
+  return records.length > 0 && records.every(isPair)
+    ? [Object.fromEntries(records.map(({ item, value }) => [item, value]))]
+    : records;
 }
 
-/** Reads CSV and its kin, or a JSON list of rows, which may be the one list inside an object. */
+/**
+ * Reads CSV and its kin, or JSON: a list of rows, an object around one such list, or a single row,
+ * which may be a list of `{item, value}` pairs.
+ */
 export function parseTable(text: string): Table {
   return /^\s*(\{|\[\s*[{\]])/.test(text)
     ? tableOfRecords(recordsIn(text))
