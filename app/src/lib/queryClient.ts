@@ -6,7 +6,7 @@ notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 export const queryClient = new QueryClient({
   // axios does the retrying, and only a request can tell whether a server on the LAN is there.
   defaultOptions: {
-    queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
+    queries: { retry: false, networkMode: 'always' },
     mutations: { networkMode: 'always' },
   },
 });

@@ -20,6 +20,7 @@ import { alertsSlice } from '../features/alerts/alertsSlice';
 import { listeningSlice, memorySlice } from '../features/listening/listeningSlice';
 import { logSlice } from '../features/log/logSlice';
 import { lastSeenSchema, lastSeenSlice } from '../features/market/lastSeenSlice';
+import { newsSchema, newsSlice } from '../features/news/newsSlice';
 import { preferencesSchema, preferencesSlice } from '../features/preferences/preferencesSlice';
 import { settingsSlice } from '../features/settings/settingsSlice';
 import { dataSwapped, storageSlice, troubleChanged } from '../features/storage/storageSlice';
@@ -34,6 +35,7 @@ const reducers = {
   preferences: preferencesSlice.reducer,
   account: accountSlice.reducer,
   memory: memorySlice.reducer,
+  news: newsSlice.reducer,
   log: logSlice.reducer,
   lastSeen: lastSeenSlice.reducer,
   listening: listeningSlice.reducer,
@@ -50,13 +52,10 @@ const ROWS = {
     preferences: preferencesSchema,
     account: accountSchema,
     memory: memorySchema,
+    news: newsSchema,
   },
   log: { entries: z.array(logEntrySchema) },
-  // Only a cache, so what cannot be read of it is dropped without a word.
-  lastSeen: {
-    clock: lastSeenSchema.shape.clock.catch(undefined),
-    quotes: lastSeenSchema.shape.quotes.catch([]),
-  },
+  lastSeen: lastSeenSchema.shape,
 };
 type Row = keyof typeof ROWS;
 
@@ -83,7 +82,12 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, () => Disk,
 
 export function createStore(preloadedState?: Partial<RootState>, mayWrite = () => true) {
   const vault = new Vault((trouble) => void store.dispatch(troubleChanged(trouble)), mayWrite);
-  const read = (row: Row) => vault.read(KEY_PREFIX + row, (text) => parseStored(ROWS[row], text));
+  const read = (row: Row) =>
+    vault.read(KEY_PREFIX + row, (text) => {
+      const { value, whole } = parseStored(ROWS[row], text);
+      // The last quotes are only a cache, so what cannot be read of them is dropped without a word.
+      return { value, whole: whole || row === 'lastSeen' };
+    });
 
   function persisted<State extends object>(row: Row, reducer: Reducer<State>) {
     const config = {

@@ -1,25 +1,62 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { Provider } from 'react-redux';
 import { queryClient } from '../../lib/queryClient';
-import { createStore } from '../../store/store';
+import { claimTab, type TabClaim } from '../../lib/soleTab';
+import { createStore, type AppStore } from '../../store/store';
 import { CommandsContext, type Commands } from './commands';
-import { startRuntime } from './runtime';
+import { Runtime } from './runtime';
 
-const store = createStore();
+/** Without commands, another tab is the one that speaks and saves. */
+interface Session {
+  store: AppStore;
+  commands?: Commands;
+}
+
+// Kept outside React: Android may destroy the views while the media service goes on reading.
+let session: Session | undefined;
+let runtime: Runtime | undefined;
+let claim: TabClaim | undefined;
+let turn = 0;
+const watchers = new Set<() => void>();
+
+/** Each turn reads the disk afresh, since the other tab may have changed it. */
+async function begin(sole: boolean) {
+  const mine = (turn += 1);
+  runtime?.close();
+  runtime = undefined;
+  const store = createStore(undefined, () => sole && turn === mine);
+  await store.disk.open();
+  if (turn !== mine) return;
+  if (sole) runtime = new Runtime(store);
+  session = { store, commands: runtime?.commands };
+  watchers.forEach((changed) => changed());
+}
+
+function watch(changed: () => void) {
+  claim ??= claimTab((sole) => void begin(sole));
+  watchers.add(changed);
+  return () => void watchers.delete(changed);
+}
+
+interface Props {
+  children: ReactNode;
+  /** Drawn in place of the app while it is open in another tab. */
+  elsewhere(takeOver: () => void): ReactNode;
+}
 
 /** Draws nothing until the stored data has been read. */
-export function RuntimeProvider({ children }: { children: ReactNode }) {
-  const [commands, setCommands] = useState<Commands>();
-  useEffect(() => {
-    const starting = store.disk.open().then(() => startRuntime(store));
-    void starting.then((runtime) => setCommands(runtime.commands));
-    return () => void starting.then((runtime) => runtime.close());
-  }, []);
+export function RuntimeProvider({ children, elsewhere }: Props) {
+  const current = useSyncExternalStore(watch, () => session);
+  if (!current) return null;
   return (
-    <Provider store={store}>
+    <Provider store={current.store}>
       <QueryClientProvider client={queryClient}>
-        {commands && <CommandsContext value={commands}>{children}</CommandsContext>}
+        {current.commands ? (
+          <CommandsContext value={current.commands}>{children}</CommandsContext>
+        ) : (
+          elsewhere(() => claim?.takeOver())
+        )}
       </QueryClientProvider>
     </Provider>
   );

@@ -1,22 +1,21 @@
-import type { Notice } from '@stock-voice-alert/core/listening';
-import type { Direction, ServedNews, StockKey, VoiceId } from '@stock-voice-alert/core/model';
+import type { Listener, Notice } from '@stock-voice-alert/core/listening';
 import { createContext } from 'react';
 
 /** What screens may ask of the listener. */
-export interface Commands {
-  play(only?: StockKey): void;
-  stop(): void;
-  setMuted(muted: boolean): void;
-  skip(): void;
-  repeat(): void;
-  /** A preview, a sample or a replay. */
-  say(texts: string[], options?: { voice?: VoiceId; speed?: number; tone?: Direction }): void;
-  sayMarks(): void;
-  readNews(items: ServedNews[]): void;
-  acknowledge(alertId: string, time: string): void;
-  retryNow(): void;
-  /** Market time. */
-  now(): number;
+export interface Commands extends Pick<
+  Listener,
+  | 'play'
+  | 'stop'
+  | 'setMuted'
+  | 'skip'
+  | 'repeat'
+  | 'say'
+  | 'sayMarks'
+  | 'readNews'
+  | 'acknowledge'
+  | 'retryNow'
+  | 'now'
+> {
   /** Returns the way to unsubscribe. */
   onNotice(handler: (notice: Notice) => void): () => void;
 }

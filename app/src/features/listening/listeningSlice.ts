@@ -1,5 +1,10 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { EMPTY_MEMORY, type ListenerView, type Saving } from '@stock-voice-alert/core/listening';
+import {
+  EMPTY_MEMORY,
+  INITIAL_VIEW,
+  type ListenerView,
+  type Saving,
+} from '@stock-voice-alert/core/listening';
 
 /** One action, so that the alerts, the log and the engine's memory change together. */
 export const engineSaved = createAction<Saving>('listening/saved');
@@ -10,18 +15,6 @@ export const memorySlice = createSlice({
   reducers: {},
   extraReducers: (builder) => builder.addCase(engineSaved, (_, { payload }) => payload.memory),
 });
-
-const INITIAL_VIEW: ListenerView = {
-  playing: false,
-  paused: false,
-  muted: false,
-  quiet: false,
-  onAir: false,
-  link: 'connecting',
-  feedStale: false,
-  marks: {},
-  missingBars: [],
-};
 
 export const listeningSlice = createSlice({
   name: 'listening',

@@ -1,24 +1,19 @@
-import {
-  barSchema,
-  servedNewsSchema,
-  servedQuoteSchema,
-  type MarketClock,
-  type NewsKind,
-  type ServedQuote,
-  type StockKey,
-} from '@stock-voice-alert/core/model';
+import type { MarketClock, NewsKind, ServedQuote, StockKey } from '@stock-voice-alert/core/model';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
 import { getChecked } from '../../lib/api';
 import { useAppSelector } from '../../store/hooks';
 import { useListener } from '../listening/hooks';
 import { selectWatchItem } from '../watchlist/watchlistSlice';
-import { barsKey, newsKey, quoteKey, withCachedNews } from './marketCache';
-
-export const quotesSchema = z.array(servedQuoteSchema);
-export const barsSchema = z.array(barSchema);
-export const newsSchema = z.array(servedNewsSchema);
+import {
+  barsKey,
+  barsSchema,
+  newsKey,
+  newsSchema,
+  quoteKey,
+  quotesSchema,
+  withCachedNews,
+} from './marketCache';
 
 /** A year of chart, with the 250-day average drawn from its first day. */
 const CHART_DAYS = 500;

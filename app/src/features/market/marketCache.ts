@@ -1,12 +1,20 @@
 import { keyOf } from '@stock-voice-alert/core/market';
 import {
+  barSchema,
   NEWS_KINDS,
+  servedNewsSchema,
+  servedQuoteSchema,
   type NewsKind,
   type ServedNews,
   type ServedQuote,
   type StockKey,
 } from '@stock-voice-alert/core/model';
+import { z } from 'zod';
 import { queryClient } from '../../lib/queryClient';
+
+export const quotesSchema = z.array(servedQuoteSchema);
+export const barsSchema = z.array(barSchema);
+export const newsSchema = z.array(servedNewsSchema);
 
 /** Queries under this key are reset when the server or its market changes. */
 export const MARKET = 'market';

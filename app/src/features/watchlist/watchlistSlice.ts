@@ -25,6 +25,7 @@ export const watchlistSlice = createSlice({
   initialState: [] as WatchItem[],
   reducers: {
     stockInserted: (items, { payload: { item } }: PayloadAction<RemovedStock>) => {
+      if (items.some((each) => keyOf(each) === keyOf(item))) return;
       items.splice(item.sortIndex, 0, item);
       items.forEach((each, index) => (each.sortIndex = index));
     },
@@ -63,10 +64,11 @@ export type Insertion = 'added' | 'present' | 'full';
 export const restoreStock =
   (removed: RemovedStock): AppThunk<Insertion> =>
   (dispatch, getState) => {
-    if (selectWatchItem(getState(), keyOf(removed.item))) return 'present';
-    if (getState().watchlist.length >= MAX_WATCH_ITEMS) return 'full';
+    const present = selectWatchItem(getState(), keyOf(removed.item));
+    if (!present && getState().watchlist.length >= MAX_WATCH_ITEMS) return 'full';
+    // Also for a stock that was added again meanwhile, which still gets its alerts back.
     dispatch(stockInserted(removed));
-    return 'added';
+    return present ? 'present' : 'added';
   };
 
 export const addStock =

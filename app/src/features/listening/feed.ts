@@ -1,0 +1,71 @@
+import type { Cancel, Feed, Reply } from '@stock-voice-alert/core/listening';
+import {
+  MARKET_CLOCK_HEADER,
+  marketClockSchema,
+  NEWS_KINDS,
+  servedEventSchema,
+  type MarketClock,
+  type ServedQuote,
+} from '@stock-voice-alert/core/model';
+import { z } from 'zod';
+import { api, getChecked, ONE_ATTEMPT, REQUEST_TIMEOUT } from '../../lib/api';
+import { barsSchema, cacheNews, newsSchema, quotesSchema } from '../market/marketCache';
+
+const eventsSchema = z.array(servedEventSchema);
+
+/** Runs one request for the engine. Whatever goes wrong is a reply of `undefined`. */
+export function attempt<T>(request: (signal: AbortSignal) => Promise<T>, reply: Reply<T>): Cancel {
+  const controller = new AbortController();
+  const answer = (result?: T) => {
+    if (!controller.signal.aborted) reply(result);
+  };
+  request(controller.signal).then(answer, () => answer());
+  return () => controller.abort();
+}
+
+/** The timeout is native, so it also wakes an app whose timers are frozen. */
+const asking = (params: object, signal: AbortSignal, wait = 0) => ({
+  ...ONE_ATTEMPT,
+  params,
+  signal,
+  timeout: Math.max(REQUEST_TIMEOUT, (wait + 4) * 1000),
+});
+
+/** The engine's feed, as long polls. `seen` gets each reply's quotes before the engine does. */
+export const createFeed = (seen: (clock: MarketClock, quotes: ServedQuote[]) => void): Feed => ({
+  quotes: ({ keys, since, wait }, reply) =>
+    attempt(async (signal) => {
+      const { data, headers } = await api.get<unknown>(
+        '/quotes',
+        asking({ codes: keys.join(), since, wait }, signal, wait),
+      );
+      const clock = marketClockSchema.parse(JSON.parse(String(headers[MARKET_CLOCK_HEADER])));
+      const quotes = quotesSchema.parse(data);
+      if (!signal.aborted) seen(clock, quotes);
+      return { clock, quotes };
+    }, reply),
+
+  bars: ({ key, days }, reply) =>
+    attempt(
+      (signal) => getChecked('/bars', barsSchema, asking({ code: key, days }, signal)),
+      reply,
+    ),
+
+  events: ({ channels, keys, wholeMarket, since, wait }, reply) =>
+    attempt((signal) => {
+      const lists = {
+        channels: channels.join(),
+        codes: keys.join(),
+        wholeMarket: wholeMarket.join(),
+      };
+      return getChecked('/events', eventsSchema, asking({ ...lists, since, wait }, signal, wait));
+    }, reply),
+
+  news: ({ since, wait }, reply) =>
+    attempt(async (signal) => {
+      const params = { kind: NEWS_KINDS.join(), since, wait };
+      const items = await getChecked('/news', newsSchema, asking(params, signal, wait));
+      cacheNews(items);
+      return items;
+    }, reply),
+});

@@ -1,0 +1,27 @@
+import type { Notice } from '@stock-voice-alert/core/listening';
+import { stringsOf } from '../../i18n';
+import type { BedState } from '../../lib/audio/bed';
+import { notifications } from '../../lib/notifications';
+import type { RootState } from '../../store/store';
+import { BED_VOLUME_RANGE } from '../preferences/preferencesSlice';
+
+const common = stringsOf('common');
+const player = stringsOf('player');
+
+export function bedStateOf({ listening, preferences }: RootState): BedState {
+  const { onAir, paused, muted, quiet } = listening;
+  const volume = muted || quiet ? BED_VOLUME_RANGE.min : preferences.bedVolume;
+  return { onAir, paused, volume, title: () => common('appName') };
+}
+
+/** What a toast would have said, had the screen been on. */
+export function notifyOffScreen(notice: Notice, { listening: { clock } }: RootState): void {
+  if (notice.kind === 'deviceVoiceFailed') {
+    void notifications.show({ id: notice.kind, title: player('deviceVoiceFailed'), silent: false });
+  } else if (notice.kind === 'trigger') {
+    const label = clock?.feed === 'replay' ? 'replayed' : 'simulated';
+    const title = common(clock && !clock.live ? label : 'appName');
+    const { entry, silent } = notice;
+    void notifications.show({ id: entry.id, title, body: entry.text, silent });
+  }
+}

@@ -1,0 +1,86 @@
+import type { Cancel } from '@stock-voice-alert/core/listening';
+import type { Tongue } from '@stock-voice-alert/core/model';
+import { getAvailableVoicesAsync, speak, stop, type Voice } from 'expo-speech';
+import { Platform } from 'react-native';
+
+const ANY_CHINESE = /^(zh|cmn|yue)/;
+const MANDARIN = /^(zh|cmn)(?!.*-(hk|mo))/;
+
+/** For each tongue its tag, and the voices' tags that will do, best first. */
+const TAGS: Record<Tongue, { tag: string; fits: RegExp[] }> = {
+  'zh-Hans': { tag: 'zh-CN', fits: [/^(zh|cmn).*-cn$/, MANDARIN, ANY_CHINESE] },
+  'zh-Hant': { tag: 'zh-TW', fits: [/^(zh|cmn).*-tw$/, MANDARIN, ANY_CHINESE] },
+  yue: { tag: 'zh-HK', fits: [/^(yue|zh.*-(hk|mo)$)/, ANY_CHINESE] },
+  en: { tag: 'en-US', fits: [/^en-us$/, /^en/] },
+};
+
+/** This voice has to say "connection lost", so one that works offline goes first. */
+function merit(voice: Voice): number {
+  const remote =
+    /network/i.test(voice.identifier) || ('localService' in voice && !voice.localService);
+  // Apple's joke voices and its old synthesiser are listed among the real ones.
+  const novelty = /speech\.synthesis\.voice|eloquence/.test(voice.identifier);
+  return (remote ? 0 : 4) + (novelty ? 0 : 2) + (voice.quality === 'Enhanced' ? 1 : 0);
+}
+
+export function bestVoice(voices: readonly Voice[], tongue: Tongue): Voice | undefined {
+  const ranked = [...voices].sort((a, b) => merit(b) - merit(a));
+  const tagOf = (voice: Voice) => voice.language.toLowerCase().replaceAll('_', '-');
+  return TAGS[tongue].fits
+    .map((pattern) => ranked.find((voice) => pattern.test(tagOf(voice))))
+    .find(Boolean);
+}
+
+let installed: Voice[] = [];
+
+/** A browser without voices never answers, so the wait is cut short. For the foreground only. */
+export async function loadDeviceVoices(): Promise<Voice[]> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  await Promise.race([
+    getAvailableVoicesAsync().then(
+      (voices) => (installed = voices),
+      () => undefined,
+    ),
+    new Promise((giveUp) => (timer = setTimeout(() => giveUp(undefined), 2000))),
+  ]);
+  clearTimeout(timer);
+  return installed;
+}
+
+/** Above 1, iOS climbs to about four times the normal pace at a rate of 2. */
+const rateFor = (speed: number) =>
+  Platform.OS === 'ios' && speed > 1 ? 1 + (speed - 1) / 3 : speed;
+
+export function speakOnDevice(
+  { text, tongue, speed }: { text: string; tongue: Tongue; speed: number },
+  ended: (heard: boolean) => void,
+): Cancel {
+  const voice = bestVoice(installed, tongue);
+  // A voice of another language skips what it cannot read and reports success. Some Android
+  // engines list no voices and still speak, so an empty list is given a try.
+  if (!voice && installed.length > 0) {
+    ended(false);
+    return () => undefined;
+  }
+  let sounding = true;
+  const end = (heard: boolean) => () => {
+    if (!sounding) return;
+    sounding = false;
+    ended(heard);
+  };
+  const { tag } = TAGS[tongue];
+  speak(text, {
+    voice: voice?.identifier,
+    // Android takes a bare language, and uses the phone's own for anything longer.
+    language: Platform.OS === 'android' ? tag.slice(0, 2) : tag,
+    rate: rateFor(speed),
+    onDone: end(true),
+    onStopped: end(false),
+    onError: end(false),
+  });
+  return () => {
+    if (!sounding) return;
+    sounding = false;
+    stop().catch(() => undefined);
+  };
+}

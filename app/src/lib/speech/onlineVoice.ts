@@ -1,0 +1,23 @@
+import { voiceInfoSchema, type OnlineVoice, type VoiceInfo } from '@stock-voice-alert/core/model';
+import { z } from 'zod';
+import { api, getChecked, ONE_ATTEMPT } from '../api';
+
+export const fetchVoices = (): Promise<VoiceInfo[]> =>
+  getChecked('/voices', z.array(voiceInfoSchema));
+
+export async function fetchSpeech(
+  params: { voice: OnlineVoice; speed: number; text: string },
+  signal?: AbortSignal,
+): Promise<ArrayBuffer> {
+  const reply = await api.get<ArrayBuffer>('/tts', {
+    ...ONE_ATTEMPT,
+    params,
+    signal,
+    responseType: 'arraybuffer',
+  });
+  // A Wi-Fi sign-in page answers 200 to anything.
+  if (!String(reply.headers['content-type']).startsWith('audio/') || !reply.data.byteLength) {
+    throw new Error('The reply holds no audio');
+  }
+  return reply.data;
+}

@@ -1,0 +1,45 @@
+// Writes the app's three sounds. Run with `npx tsx scripts/makeSounds.ts`.
+import { writeFileSync } from 'node:fs';
+
+const FOLDER = new URL('../app/assets/sounds/', import.meta.url);
+
+const sine = (hertz: number, time: number) => Math.sin(2 * Math.PI * hertz * time);
+
+function writeWav(name: string, rate: number, seconds: number, wave: (time: number) => number) {
+  const samples = Int16Array.from({ length: Math.round(rate * seconds) }, (_, at) =>
+    Math.round(wave(at / rate) * 32_767),
+  );
+  const header = Buffer.alloc(44);
+  header.write('RIFF', 0);
+  header.writeUInt32LE(36 + samples.byteLength, 4);
+  header.write('WAVEfmt ', 8);
+  header.writeUInt32LE(16, 16);
+  header.writeUInt16LE(1, 20); // PCM
+  header.writeUInt16LE(1, 22); // mono
+  header.writeUInt32LE(rate, 24);
+  header.writeUInt32LE(rate * 2, 28);
+  header.writeUInt16LE(2, 32);
+  header.writeUInt16LE(16, 34);
+  header.write('data', 36);
+  header.writeUInt32LE(samples.byteLength, 40);
+  writeFileSync(new URL(name, FOLDER), Buffer.concat([header, Buffer.from(samples.buffer)]));
+}
+
+const NOTE_SECONDS = 0.09;
+
+function writeTone(name: string, first: number, second: number) {
+  writeWav(name, 22_050, 2 * NOTE_SECONDS, (time) => {
+    const swell = Math.sqrt(Math.abs(Math.sin((Math.PI * time) / NOTE_SECONDS)));
+    return 0.5 * swell * sine(time < NOTE_SECONDS ? first : second, time);
+  });
+}
+
+writeTone('rising.wav', 660, 990);
+writeTone('falling.wav', 660, 440);
+
+// A soft fifth that breathes once a loop. It is silent at the seam, so a gap there cannot click.
+const BED_SECONDS = 8;
+writeWav('bed.wav', 8000, BED_SECONDS, (time) => {
+  const chord = sine(220, time) + 0.6 * sine(330, time) + 0.25 * sine(440.25, time);
+  return 0.04 * Math.sqrt(Math.sin((Math.PI * time) / BED_SECONDS)) * chord;
+});
