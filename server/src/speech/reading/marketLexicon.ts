@@ -9,16 +9,20 @@ const GOING =
 const AGAIN = '重庆 重药 重组 重整 重连 重试 重启 重返 重回 重新 重复 重申 重建 重估 重置 重播';
 const GROWING_AND_CHIEFS = '增长 成长 董事长 行长 部长 局长 市长 省长 秘书长 生长';
 
+const COUNTED_STOCKS =
+  '只股 只个股 只基金 只自选 一只 两只 二只 三只 四只 五只 六只 七只 八只 九只 十只 百只 千只 多只 余只';
+
 export const MANDARIN: Lexicon = {
   涨: { zhang3: '涨' },
   跌: { die1: '跌' },
   升: { sheng1: '升' },
   行: { hang2: BANKS_AND_TRADES, xing2: `${GOING} 集中行` },
   重: { chong2: AGAIN, zhong4: '一重 权重 比重 严重' },
+  一: { yi1: '一重 一汽' },
   长: { zhang3: GROWING_AND_CHIEFS, chang2: '银行长期 长江 长城 长安 长春 长沙' },
   量: { liang4: '量', liang2: '测量 丈量 衡量 量程' },
   率: { lv4: '率', shuai4: '率先 率领 率队 坦率 草率' },
-  只: { zhi1: '只股 只个股 只基金 只自选 两只 多只' },
+  只: { zhi1: COUNTED_STOCKS },
   都: { du1: '华都 润都 南都 国都 洪都 佳都 银都 成都 首都' },
   为: { wei2: '为', wei4: '因为 为了 为何 为什么 为此 为你 为您' },
   藏: { zang4: '藏格 藏药 西藏' },
@@ -37,8 +41,7 @@ export const MANDARIN: Lexicon = {
   塞: { sai4: '塞力' },
   调: { diao4: '调研 调查 强调', tiao2: '上调 下调 回调 调整 调仓' },
   弹: { tan2: '反弹 弹性' },
-  // Converting from Traditional script takes 乾 for "dry".
-  干: { qian2: '干照光电' },
+  乾: { qian2: '乾' },
 };
 
 /** Where Taiwan's standard differs from the mainland's. */
@@ -88,7 +91,7 @@ export const CANTONESE: Lexicon = {
   长: { zoeng2: GROWING_AND_CHIEFS, coeng4: '银行长期 长江 长城 长安 长春 长沙' },
   量: { loeng6: '量', loeng4: '测量 丈量 衡量 商量 量度' },
   率: { leot2: '率', seot1: '率先 率领 率队 坦率 草率' },
-  只: { zek3: '只股 只个股 只基金 只自选 两只 多只' },
+  只: { zek3: COUNTED_STOCKS },
   平: { ping4: '平' },
   为: { wai4: '为', wai6: '因为 为了 为何 为什么 为此 为你 为您 为咗' },
   盘: { pun2: '盘', pun4: '盘中 盘整 盘点 盘旋' },
@@ -101,7 +104,8 @@ export const CANTONESE: Lexicon = {
   塞: { coi3: '塞力' },
   泊: { bok6: '苏泊尔' },
   调: { diu6: '调研 调查 强调', tiu4: '上调 下调 回调 调整 调仓' },
-  断: { tyun5: '断线 断开 断咗' },
+  断: { tyun5: '断线 断开 断咗', dyun6: '中断咗' },
   返: { faan1: '驳返 连返 升返 跌返 返嚟' },
-  干: { kin4: '干照光电' },
+  乾: { kin4: '乾' },
+  分: { fan6: '分之', fan1: '分之前 分之后' },
 };

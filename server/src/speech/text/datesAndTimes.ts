@@ -16,6 +16,7 @@ function clockWords(hour: string, minute: string, second = '00'): string {
 }
 
 export const DATES_AND_TIMES: readonly Rewrite[] = [
+  [pattern`(?<![\d.])(19|20)(\d\d)/(\d\d)(?=年度|财年|赛季)`, '$1$2至$1$3'],
   [pattern`(?<![\d.])(${YEAR})([-/.])(${MONTH})\2(${DAY})(?!\d)日?(?:T(?=\d))?`, '$1年$3月$4日'],
   [pattern`(?<=\d:\d\d) ?[-~] ?(?=\d\d?:\d\d)`, '至'],
   [pattern`(?<=\d日) ?[-~] ?(?=${YEAR}年|\d\d?[月日])`, '至'],
@@ -26,7 +27,7 @@ export const DATES_AND_TIMES: readonly Rewrite[] = [
   ],
   [pattern`(?<=(?:比例|比值|比率|之比|跌比|按|按照)[为是约:]? ?\d+):(?=\d)`, '比'],
   [
-    pattern`(?<![\d.]|\d:)${CLOCK}(?![\d%]|\.\d)(?:分(?![\p{Script=Han}]))?`,
+    pattern`(?<![\d.]|\d:)${CLOCK}(?![\d%]|\.\d)(?:分(?![时析别红]))?`,
     ([hour = '', minute = '', second]) => clockWords(hour, minute, second),
   ],
   [pattern`(?<=\d[点时])(0[1-9])(?=分)`, ([minute = '']) => sixtieths(minute)],

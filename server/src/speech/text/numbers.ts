@@ -48,13 +48,19 @@ export const THOUSANDS: Rewrite = [
     grouped.replaceAll(',', '') + fraction + next,
 ];
 
+/** The number in an index's name is never a year, nor the start of a range. */
+export const INDEX_NAMES: Rewrite = [
+  pattern`(?<=(?:沪深|[上中深国北]证|科创|创业板|标普|纳指|日经)A?)([1-9]\d?\d?0|225)(?![\d%点家只万亿]|\.\d)`,
+  ([size = ''], { after }) => quantity(size) + (/^ ?[-+]?\d/.test(after) ? PAUSE : ''),
+];
+
 export const NUMBERS: readonly Rewrite[] = [
   [pattern`(${NUMBER}) ?%`, ([size = '']) => `百分之${quantity(size)}`],
   [pattern`(${NUMBER}) ?‰`, ([size = '']) => `千分之${quantity(size)}`],
   [
     pattern`(?<![\d./])([1-9]\d?)/([1-9]\d{0,2})(?![\d/日]|\.\d)`,
     ([part = '', whole = '']) =>
-      Number(part) < Number(whole)
+      Number(part) < Number(whole) && (Number(whole) <= 10 || whole === '100')
         ? `${quantity(whole)}分之${quantity(part)}`
         : part + PAUSE + whole,
   ],

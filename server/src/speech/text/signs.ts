@@ -13,10 +13,11 @@ const CURRENCIES: Record<string, string> = {
 
 const kindOf = (unit: string): string => (/^[万亿元]/.test(unit) ? 'amount' : unit);
 
-/** Tells the dash of 3-5% and 1亿-2亿 from the minus of 沪深300-1.2% and 2025年-3亿元. */
+/** Tells the dash of 3-5% and 1亿-2亿 from the minus of 12.34-1.2% and 10元-2%. */
 function isRange(from: string, fromUnit: string, to: string, toUnit: string): boolean {
   if (fromUnit) return kindOf(fromUnit) === kindOf(toUnit);
-  return Number(from) < Number(to) || !(toUnit || to.includes('.'));
+  const followsAPrice = toUnit === '%' && (from.includes('.') || Number(from) > 100);
+  return Number(from) < Number(to) || !followsAPrice;
 }
 
 export const RANGES_AND_SIGNS: readonly Rewrite[] = [
@@ -35,15 +36,12 @@ export const RANGES_AND_SIGNS: readonly Rewrite[] = [
     ([from = '', fromUnit = '', to = '', toUnit = '']) =>
       isRange(from, fromUnit, to, toUnit) ? '至' : `${PAUSE}负`,
   ],
-  // 3至5% is 3%至5%. The 300 of 沪深300至5% is not, nor is the 10 of 从10到5%.
-  [
-    pattern`(?<![\d.])(${NUMBER})(?=[至到][-+]?(${NUMBER})([%‰]))`,
-    ([from = '', to, sign = ''], { before }) =>
-      Number(from) < Number(to) || before.endsWith('-') ? from + sign : from,
-  ],
+  // 3至5% is 3%至5%, whose 百分之 must be said before each.
+  [pattern`(?<![\d.])(${NUMBER})(?=[至到][-+]?${NUMBER}([%‰]))`, '$1$2'],
   // The hyphen of COVID-19 is no sign, but that of ETF-2% and MACD-0.12 is.
   [pattern`(?<=[A-Za-z])-(?=\d+(?![\d%元万亿点]|\.\d))|(?<=GPT)-`, ' '],
-  [pattern`(?<=[\d%]) ?\+ ?(?=\d+(?![\d.%]))|\+(?!\d)`, '加'],
+  [pattern`(?<=[比幅为率长速] ?)(?:- |— ?)(?=${NUMBER}[%万亿元])`, '-'],
+  [pattern`(?<=[\d%T]) ?\+ ?(?=\d+(?![\d.%]))|\+(?!\d)`, '加'],
   [pattern`(?<=[\d%] ?)(?=[-+]\d)`, PAUSE],
   [pattern`-(?=\d)`, '负'],
   [pattern`\+(?=\d)`, '正'],

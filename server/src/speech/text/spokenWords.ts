@@ -1,10 +1,17 @@
 import { Converter } from 'opencc-js/t2cn';
 import { DATES_AND_TIMES } from './datesAndTimes';
-import { NUMBERS, THOUSANDS } from './numbers';
+import { INDEX_NAMES, NUMBERS, THOUSANDS } from './numbers';
 import { FULL_STOP, PAUSE, pattern, rewritten, type Rewrite } from './rewrite';
 import { RANGES_AND_SIGNS } from './signs';
 
-const toSimplified = Converter({ from: 'tw', to: 'cn' });
+const fromTaiwan = Converter({ from: 'tw', to: 'cn' });
+/** These are right in Simplified text too, and the converter would make other words of them. */
+const KEPT = /(么|乾(?=[照景元])|(?<=[显卓原巨专])著)/;
+const toSimplified = (text: string): string =>
+  text
+    .split(KEPT)
+    .map((part, index) => (index % 2 === 0 ? fromTaiwan(part) : part))
+    .join('');
 
 /** NFKC would turn each of these into something that joins the digits beside it. */
 const BEFORE_FOLDING: readonly Rewrite[] = [
@@ -33,6 +40,7 @@ const TIDYING: readonly Rewrite[] = [
 const SYMBOLS: readonly Rewrite[] = [
   [/\*(?=ST)/gi, '星'],
   [/(?<=\d) ?(?:bps?|BPs?)(?![A-Za-z])/g, '个基点'],
+  [/(?<=\d) ?cm(?![a-z])/gi, '厘米'],
   [/(?<=\d) ?pcts?(?![A-Za-z])/g, '个百分点'],
   [/(?<=\d) ?[×*] ?(?=\d)/g, '乘'],
   [/(?<=[元吨桶股次])\/(?=[股吨桶克斤盎磅份手张年月日天人台平千公升])/g, '每'],
@@ -69,6 +77,7 @@ export function spokenWords(text: string): string {
   return rewritten(folded, [
     ...TIDYING,
     THOUSANDS,
+    INDEX_NAMES,
     ...SYMBOLS,
     ...DATES_AND_TIMES,
     ...RANGES_AND_SIGNS,

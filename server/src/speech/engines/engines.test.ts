@@ -1,0 +1,74 @@
+import { describe, expect, test } from 'vitest';
+import { ENGINE_RATE } from '../audio/samples';
+import { CANTONESE_LETTERS, MANDARIN_LETTERS } from '../reading/letters';
+import { RECORDINGS, rms, slices } from '../speech.testkit';
+import { espeakPhonemes, espeakSyllables } from './espeak';
+import { RecordedSpeaker } from './recordings';
+import { SPEAKERS } from './speakers';
+import { takeOf } from './syllableFiles';
+import { zhuyinOf } from './zhuyin';
+
+const FIGURES = {
+  mandarin:
+    'ling2 yi1 er4 liang3 san1 si4 wu3 liu4 qi1 ba1 jiu3 shi2 bai3 qian1 wan4 yi4 dian3 fu4 zhang3 die1 die2 sheng1',
+  cantonese:
+    'ling4 jat1 ji6 loeng5 saam1 sei3 ng5 luk6 cat1 baat3 gau2 sap6 baak3 cin1 maan6 jik1 dim2 fu6 zoeng3 dit3 sing1',
+};
+const loudSeconds = (samples) =>
+  slices({ samples, rate: ENGINE_RATE }, 0.01).filter((slice) => rms(slice) > 0.03).length / 100;
+
+test('pinyin is respelled in zhuyin', () => {
+  const pinyin =
+    'zhi yi wu yu ya ye yue you yun yong wei wen weng liu gui lun jun xiong dong bing lve er';
+  expect(pinyin.split(' ').map(zhuyinOf).join(' ')).toBe(
+    'ㄓ ㄧ ㄨ ㄩ ㄧㄚ ㄧㄝ ㄩㄝ ㄧㄡ ㄩㄣ ㄩㄥ ㄨㄟ ㄨㄣ ㄨㄥ ㄌㄧㄡ ㄍㄨㄟ ㄌㄨㄣ ㄐㄩㄣ ㄒㄩㄥ ㄉㄨㄥ ㄅㄧㄥ ㄌㄩㄝ ㄦ',
+  );
+});
+
+describe.each([
+  ['mandarin', MANDARIN_LETTERS, ['xiong2', 'qiong2', 'jiong3', 'ng4']],
+  ['cantonese', CANTONESE_LETTERS, ['m4', 'ng6']],
+])('espeak in %s', (voice, letters, awkward) => {
+  test('sounds every figure, letter and awkward syllable without slipping into English', async () => {
+    expect(Object.keys(letters)).toHaveLength(26);
+    const syllables = [...FIGURES[voice].split(' '), ...Object.values(letters).flat(), ...awkward];
+    for (const syllable of syllables) {
+      expect(await espeakPhonemes(syllable, voice), syllable).not.toContain('(en)');
+      expect(loudSeconds(await espeakSyllables([syllable], voice)), syllable).toBeGreaterThan(0.07);
+    }
+  });
+});
+
+describe.skipIf(!RECORDINGS).each(Object.entries(SPEAKERS))('the %s recordings', (_, speaker) => {
+  const say = (...syllables) =>
+    new RecordedSpeaker(RECORDINGS, speaker).say(syllables, async () => new Float32Array(7));
+
+  test('hold every figure and direction whole and in its own tone', async () => {
+    for (const syllable of FIGURES.mandarin.split(' ')) {
+      const take = takeOf(RECORDINGS, speaker.file, syllable);
+      expect(take, syllable).toEqual({ file: expect.any(String), inTone: true });
+      expect(loudSeconds(await say(syllable)), syllable).toBeGreaterThan(0.1);
+    }
+  });
+
+  test('sound every letter, and the syllables that have to be spliced', async () => {
+    for (const syllable of [...Object.values(MANDARIN_LETTERS).flat(), 'xing1', 'lv4', 'yun2']) {
+      expect(loudSeconds(await say(syllable)), syllable).toBeGreaterThan(0.05);
+    }
+  });
+
+  test('keep the faint hiss that opens 三', async () => {
+    const opening = (await say('san1')).subarray(0, 0.06 * ENGINE_RATE);
+    const crossings = opening.filter((value, at) => value * opening[at + 1] < 0).length;
+    expect(crossings / 0.06 / 2).toBeGreaterThan(3000);
+  });
+
+  test('leave 涨 in its own tone before 百', async () => {
+    const alone = await say('zhang3');
+    expect((await say('zhang3', 'bai3')).subarray(0, alone.length)).toEqual(alone);
+  });
+
+  test('hand on a syllable that nobody recorded', async () => {
+    expect(await say('biang2')).toHaveLength(7);
+  });
+});

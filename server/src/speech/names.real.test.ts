@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import { ONLINE_VOICES } from '@stock-voice-alert/core/model';
+import { inScript } from '@stock-voice-alert/core/phrasing';
+import Papa from 'papaparse';
+import { describe, expect, test } from 'vitest';
+import { ENGINE_RATE } from './audio/samples';
+import { espeakPhonemes, espeakSyllables } from './engines/espeak';
+import { RecordedSpeaker } from './engines/recordings';
+import { SPEAKERS } from './engines/speakers';
+import { takeOf } from './engines/syllableFiles';
+import { pronounce } from './reading/pronounce';
+import { RECORDINGS } from './speech.testkit';
+import { spokenWords } from './text/spokenWords';
+
+const LIST = '../../../../shared/real-data/reference/stock_list_2026-02.csv';
+const { data: stocks } = Papa.parse(readFileSync(new URL(LIST, import.meta.url), 'utf8'), {
+  header: true,
+  skipEmptyLines: true,
+});
+const names = [...new Set(stocks.flatMap(({ name, industry }) => [name, industry]))];
+const hanOf = (name) => name.replace(/\P{Script=Han}/gu, '');
+
+const syllablesOf = async (text, voice) =>
+  (await pronounce(spokenWords(text), voice)).flatMap((stretch) => stretch.syllables ?? []);
+const allSyllables = async (voice) =>
+  (await Promise.all(names.map((name) => syllablesOf(name, voice)))).flat();
+
+describe.each(ONLINE_VOICES)('every listed name and industry in %s', (voice) => {
+  test('has one syllable for each character, the same in both scripts', async () => {
+    expect(names.length).toBeGreaterThan(5000);
+    const wrong = [];
+    for (const name of names.map(hanOf)) {
+      const syllables = await syllablesOf(name, voice);
+      const traditional = await syllablesOf(inScript(name, 'zh-Hant'), voice);
+      if (syllables.length !== [...name].length || String(syllables) !== String(traditional)) {
+        wrong.push(`${name} ${syllables} ${traditional}`);
+      }
+    }
+    expect(wrong).toEqual([]);
+  });
+
+  test('is sounded by espeak', async () => {
+    const lost = [];
+    for (const syllable of new Set(await allSyllables(voice))) {
+      const seconds = (await espeakSyllables([syllable], voice)).length / ENGINE_RATE;
+      const english = (await espeakPhonemes(syllable, voice)).includes('(en)');
+      if (english || seconds < 0.1) lost.push(syllable);
+    }
+    expect(lost).toEqual([]);
+  });
+
+  test.skipIf(!RECORDINGS || !SPEAKERS[voice])('is sounded by the recordings', async () => {
+    const speaker = new RecordedSpeaker(RECORDINGS, SPEAKERS[voice]);
+    const syllables = await allSyllables(voice);
+    const lost = [];
+    for (const syllable of new Set(syllables)) {
+      const sound = await speaker.say([syllable], async () => new Float32Array());
+      if (sound.length / ENGINE_RATE < 0.1) lost.push(syllable);
+    }
+    expect(lost).toEqual([]);
+    const offTone = syllables.filter(
+      (syllable) =>
+        !syllable.endsWith('5') && !takeOf(RECORDINGS, SPEAKERS[voice].file, syllable).inTone,
+    );
+    expect(offTone.length / syllables.length).toBeLessThan(0.005);
+  });
+});
+
+test("Mandarin readings begin with the data vendor's initials", async () => {
+  const differing = [];
+  for (const { name, pinyin } of stocks) {
+    const initials = (await syllablesOf(hanOf(name), 'mandarin')).map(([letter]) => letter);
+    if (!pinyin.toLowerCase().includes(initials.join(''))) differing.push(name);
+  }
+  // The vendor still lists these under other names.
+  expect(differing).toEqual(['山大地纬']);
+});
