@@ -125,7 +125,7 @@ const scriptSchema = z.strictObject({
   steps: z
     .array(stepSchema)
     .default([])
-    .transform((steps) => steps.toSorted((a, b) => a.at - b.at)),
+    .transform((steps) => [...steps].sort((a, b) => a.at - b.at)),
 });
 export type Script = z.infer<typeof scriptSchema>;
 export type ScriptInput = z.input<typeof scriptSchema>;

@@ -1,0 +1,120 @@
+import type { Breakout } from '../alerts';
+import { toMills } from '../market';
+import { eventLabel, type Direction, type MarketEvent, type Quote, type Tongue } from '../model';
+import { alertSentence } from './alerts';
+import { percentMove } from './figures';
+import { nameWords, type Named } from './names';
+import { inScript, joinClauses, joinNames, worded, type Phrase } from './tongues';
+
+type Told = Pick<
+  MarketEvent,
+  'channel' | 'eventType' | 'text' | 'name' | 'sectorName' | 'days' | 'changePct'
+>;
+
+/** In Chinese, the event's own text under the stock's spoken name. In English, its type's name. */
+export function eventSentence(event: Told, stock: Named | undefined, tongue: Tongue): string {
+  const { sectorName = '', days, changePct } = event;
+  const subject = stock
+    ? nameWords(stock)
+    : { zh: sectorName && `${sectorName}板块`, en: sectorName && `${sectorName} sector` };
+  const label = eventLabel(event.channel, event.eventType);
+  const text = event.text.trim();
+  if (text && (tongue !== 'en' || !label)) {
+    const written = [event.name, stock?.name, sectorName].find(
+      (name) => name && text.includes(name),
+    );
+    if (!written) return inScript(text.includes(subject.zh) ? text : subject.zh + text, tongue);
+    return inScript(stock ? text.replace(written, () => subject.zh) : text, tongue);
+  }
+  const { zh, en } = label ?? { zh: '异动', en: 'Anomaly' };
+  const what = {
+    zh: subject.zh + (days ? `创${days}日` : '') + zh,
+    en: `${subject.en}: ${en}${days ? ` of ${days} days` : ''}`,
+  };
+  const clauses = changePct === undefined ? [what] : [what, percentMove(changePct)];
+  return joinClauses(
+    clauses.map((clause) => worded(clause, tongue)),
+    tongue,
+  );
+}
+
+/** A new high or low is told as an N-day alert is. */
+export function breakoutSentence(
+  stock: Named,
+  breakout: Breakout,
+  quote: Quote | undefined,
+  tongue: Tongue,
+): string {
+  const { direction, days, level, touched } = breakout;
+  const type = direction === 'up' ? 'N_DAY_HIGH' : 'N_DAY_LOW';
+  const condition = { price: level, trip: toMills(level) + (direction === 'up' ? 1 : -1) };
+  return alertSentence({
+    stock,
+    quote,
+    tongue,
+    firing: { rule: { type, days }, condition, touched },
+  });
+}
+
+const NAMED_IN_A_CROWD = 3;
+
+/** Several stocks that broke one window in one direction: the first few by name, the rest by count. */
+export function crowdSentence(
+  stocks: readonly Named[],
+  direction: Direction,
+  days: number,
+  tongue: Tongue,
+): string {
+  const named = stocks.slice(0, NAMED_IN_A_CROWD).map(nameWords);
+  const zh = joinNames(
+    named.map((name) => name.zh),
+    'zh-Hans',
+  );
+  const en = joinNames(
+    named.map((name) => name.en),
+    'en',
+  );
+  const what = {
+    zh: `创${days}日新${direction === 'up' ? '高' : '低'}`,
+    en: `made a ${days}-day ${direction === 'up' ? 'high' : 'low'}`,
+  };
+  const rest = stocks.length - named.length;
+  const phrase: Phrase =
+    rest === 0
+      ? { zh: zh + what.zh, en: `${en} ${what.en}` }
+      : {
+          zh: `${stocks.length}只股票${what.zh}，有${zh}和另外${rest}只`,
+          tw: `${stocks.length}档股票${what.zh}，有${zh}和另外${rest}档`,
+          yue: `${stocks.length}隻股票${what.zh}，有${zh}同另外${rest}隻`,
+          en: `${stocks.length} stocks ${what.en}: ${en} and ${rest} more`,
+        };
+  return worded(phrase, tongue);
+}
+
+export interface Marked {
+  stock: Named;
+  high?: number | undefined;
+  low?: number | undefined;
+}
+
+/** The highs and lows made so far today, widest window first. */
+export function marksSentences(marked: readonly Marked[], tongue: Tongue): string[] {
+  const sentences = (['up', 'down'] as const).flatMap((direction) => {
+    const windowOf = ({ high, low }: Marked) => (direction === 'up' ? high : low) ?? 0;
+    const windows = [...new Set(marked.map(windowOf))].filter(Boolean).sort((a, b) => b - a);
+    return windows.map((days) =>
+      crowdSentence(
+        marked.filter((each) => windowOf(each) === days).map(({ stock }) => stock),
+        direction,
+        days,
+        tongue,
+      ),
+    );
+  });
+  const none = {
+    zh: '今天还没有自选股创新高或新低',
+    yue: '今日未有自选股创新高或者新低',
+    en: 'No new highs or lows so far today',
+  };
+  return sentences.length > 0 ? sentences : [worded(none, tongue)];
+}

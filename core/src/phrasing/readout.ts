@@ -1,0 +1,131 @@
+import { AUCTION_MATCHES, beijingMinute, MINUTE, timeOfDay, tradingElapsed } from '../calendar';
+import { hasTraded, isOfToday } from '../market';
+import type { Quote, ReadoutItem, Tongue } from '../model';
+import { nameWords, type Named } from './names';
+import { itemWords, limitWords, timeWords, type Subject } from './readoutItems';
+import { joinClauses, worded, type Phrase } from './tongues';
+
+/** Short enough that an alert never waits long. English takes about three letters for a character. */
+export const longestSentence = (tongue: Tongue): number => (tongue === 'en' ? 90 : 30);
+
+const AUCTION_ITEMS: readonly ReadoutItem[] = ['time', 'price', 'changePct', 'change'];
+const OLD_AFTER = 2 * MINUTE;
+
+const NO_QUOTE: Phrase = { zh: '暂无行情', yue: '暂时冇行情', en: 'no quote' };
+const NO_TRADE: Phrase = { zh: '暂无成交', en: 'no trades yet today' };
+const NO_DATA: Phrase = { zh: '暂无数据', yue: '暂时冇数据', en: 'no data' };
+
+export interface Readout {
+  stock: Named;
+  quote: Quote | undefined;
+  /** Market time. */
+  now: number;
+  items: readonly ReadoutItem[];
+  brief: boolean;
+  tongue: Tongue;
+}
+
+interface Clause {
+  item: ReadoutItem;
+  text: string;
+}
+
+const isIndicative = (quote: Quote) => timeOfDay(Date.parse(quote.time)) < AUCTION_MATCHES;
+
+/** Whether a round has a price of today to read for this quote. */
+export const isReadable = (quote: Quote, now: number): boolean =>
+  isOfToday(quote, now) && (isIndicative(quote) ? quote.price > 0 : hasTraded(quote));
+
+/** What goes before a stock's first figure when it is not simply the price now. */
+function qualifier(quote: Quote, now: number): Phrase | undefined {
+  const stamped = Date.parse(quote.time);
+  if (isIndicative(quote)) return { zh: '竞价', en: 'auction ' };
+  if (tradingElapsed(now) - tradingElapsed(stamped) < OLD_AFTER) return undefined;
+  return { zh: `截至${beijingMinute(stamped)}，`, en: `as of ${beijingMinute(stamped)}, ` };
+}
+
+function clausesOf({ stock, quote, now, items: chosen, brief, tongue }: Readout): Clause[] {
+  const instead = (phrase: Phrase): Clause[] => [
+    ...(chosen[0] === 'time' ? [{ item: chosen[0], text: worded(timeWords(now), tongue) }] : []),
+    { item: 'price', text: worded(phrase, tongue) },
+  ];
+  if (!quote) return instead(NO_QUOTE);
+  if (!isReadable(quote, now)) return instead(NO_TRADE);
+
+  let items = chosen;
+  if (isIndicative(quote)) {
+    items = chosen.filter((item) => AUCTION_ITEMS.includes(item));
+    if (items.every((item) => item === 'time')) items = [...items, 'price'];
+  }
+  const subject: Subject = { quote, name: stock.name, now, brief, items };
+  const clauses = items.flatMap((item) => {
+    const phrases = [itemWords(item, subject), limitWords(item, subject)].filter(
+      (each) => each !== undefined,
+    );
+    const text = joinClauses(
+      phrases.map((phrase) => worded(phrase, tongue)),
+      tongue,
+    );
+    return text ? [{ item, text }] : [];
+  });
+  const firstFigure = clauses.find(({ item }) => item !== 'time');
+  if (!firstFigure) return items.some((item) => item !== 'time') ? instead(NO_DATA) : clauses;
+  const before = qualifier(quote, now);
+  if (before) firstFigure.text = worded(before, tongue) + firstFigure.text;
+  return clauses;
+}
+
+export interface ReadoutSentence {
+  text: string;
+  /** The items said so far for this stock, this sentence's included. */
+  said: readonly ReadoutItem[];
+  last: boolean;
+}
+
+/**
+ * The next sentence about one stock, or undefined when all is said. It breaks between items.
+ * The first sentence names the stock, and so does a later one when `nameAgain` is set.
+ */
+export function nextReadoutSentence(
+  readout: Readout,
+  said: readonly ReadoutItem[] = [],
+  nameAgain = false,
+): ReadoutSentence | undefined {
+  const { tongue } = readout;
+  const waiting = clausesOf(readout).filter(({ item }) => !said.includes(item));
+  const parts = said.length === 0 || nameAgain ? [worded(nameWords(readout.stock), tongue)] : [];
+  const timeLeads = said.length === 0 && readout.items[0] === 'time';
+  if (waiting.length === 0 && said.length > 0) return undefined;
+
+  const taken: ReadoutItem[] = [];
+  for (const { item, text } of waiting) {
+    const tooLong = joinClauses([...parts, text], tongue).length > longestSentence(tongue);
+    if (tooLong && taken.length > 0) break;
+    if (item === 'time' && timeLeads) parts.unshift(text);
+    else parts.push(text);
+    taken.push(item);
+  }
+  return {
+    text: joinClauses(parts, tongue),
+    said: [...said, ...taken],
+    last: taken.length === waiting.length,
+  };
+}
+
+/** Everything that a round would say about one stock. */
+export function readoutSentences(readout: Readout): string[] {
+  const texts: string[] = [];
+  let sentence = nextReadoutSentence(readout);
+  while (sentence) {
+    texts.push(sentence.text);
+    sentence = sentence.last ? undefined : nextReadoutSentence(readout, sentence.said);
+  }
+  return texts;
+}
+
+/** The items for the stock at this place in a round. Brief says the time for the first alone. */
+export const itemsAt = (
+  place: number,
+  items: readonly ReadoutItem[],
+  brief: boolean,
+): readonly ReadoutItem[] => (brief && place > 0 ? items.filter((item) => item !== 'time') : items);

@@ -1,0 +1,132 @@
+import { beijingMinute } from '../calendar';
+import { changeOf, limitReached } from '../market';
+import { READOUT_LABELS, type Label, type Quote, type ReadoutItem } from '../model';
+import {
+  bigNumber,
+  figure,
+  FLAT,
+  lots,
+  money,
+  moveWords,
+  percentMove,
+  priceWords,
+} from './figures';
+import type { Phrase } from './tongues';
+
+export interface Subject {
+  quote: Quote;
+  name: string | undefined;
+  now: number;
+  brief: boolean;
+  /** Every chosen item, since one item's words can depend on whether another is read. */
+  items: readonly ReadoutItem[];
+}
+
+const SHORT_LABELS: Partial<Record<ReadoutItem, Label>> = {
+  high: { zh: '高', en: 'high' },
+  low: { zh: '低', en: 'low' },
+  volume: { zh: '量', en: 'volume' },
+  amount: { zh: '额', en: 'amount' },
+  turnoverRate: { zh: '换手', en: 'turnover' },
+  outerVol: { zh: '外', en: 'outer' },
+  innerVol: { zh: '内', en: 'inner' },
+};
+
+const FLOW_OWNERS = {
+  mainNetFlow: { zh: '主力', en: 'main force' },
+  xlNet: { zh: '超大单', en: 'extra-large orders' },
+  lNet: { zh: '大单', en: 'large orders' },
+  mNet: { zh: '中单', en: 'medium orders' },
+  sNet: { zh: '小单', en: 'small orders' },
+} as const;
+
+function labelled(item: ReadoutItem, value: Phrase, brief: boolean): Phrase {
+  const label = (brief && SHORT_LABELS[item]) || READOUT_LABELS[item];
+  return { zh: label.zh + value.zh, en: `${label.en.toLowerCase()} ${value.en}` };
+}
+
+const bare = (text: string): Phrase => ({ zh: text, en: text });
+
+function priced({ quote, brief }: Subject, price: number): Phrase {
+  const words = priceWords(quote, price);
+  return brief ? bare(words.en) : words;
+}
+
+function signedPercent(value: number): Phrase {
+  const size = `${figure(Math.abs(value))}%`;
+  return value < 0 && size !== '0%' ? { zh: `负${size}`, en: `minus ${size}` } : bare(size);
+}
+
+export function flowWords(item: keyof typeof FLOW_OWNERS, yuan: number, brief = false): Phrase {
+  const owner = FLOW_OWNERS[item];
+  if (yuan === 0) return { zh: `${owner.zh}资金持平`, en: `${owner.en} even` };
+  const size = (brief ? bigNumber : money)(Math.abs(yuan));
+  const way = yuan > 0 ? { zh: '流入', en: 'inflow' } : { zh: '流出', en: 'outflow' };
+  return brief
+    ? { zh: owner.zh + way.zh + size.zh, en: `${owner.en} ${way.en} ${size.en}` }
+    : { zh: `${owner.zh}净${way.zh}${size.zh}`, en: `${owner.en} net ${way.en} ${size.en}` };
+}
+
+function changeInPercent(quote: Quote): Phrase | undefined {
+  const changePct = changeOf(quote)?.changePct ?? quote.changePct;
+  if (changePct === undefined) return undefined;
+  const change = changeOf(quote)?.change;
+  // One tick on a dear stock rounds to 0%, yet the stock is not flat.
+  return changePct === 0 && change
+    ? moveWords(change, { zh: '不到0.01%', en: 'less than 0.01%' })
+    : percentMove(changePct);
+}
+
+function changeInPrice(subject: Subject): Phrase | undefined {
+  const change = changeOf(subject.quote)?.change ?? subject.quote.change;
+  if (change === undefined) return undefined;
+  if (change !== 0) return moveWords(change, priced(subject, Math.abs(change)));
+  return subject.items.includes('changePct') ? undefined : FLAT;
+}
+
+const LIMIT_WORDS = {
+  up: { zh: '涨停', en: 'limit up' },
+  down: { zh: '跌停', en: 'limit down' },
+} as const;
+
+/** A limit is named once for a stock, after the item that it says most about. */
+export function limitWords(item: ReadoutItem, { quote, name, items }: Subject): Phrase | undefined {
+  const host = (['changePct', 'price', 'change'] as const).find((each) => items.includes(each));
+  const reached = item === host ? limitReached(quote, name) : undefined;
+  return reached && LIMIT_WORDS[reached];
+}
+
+export const timeWords = (now: number): Phrase => ({
+  zh: beijingMinute(now),
+  en: `Time ${beijingMinute(now)}`,
+});
+
+/** One item's words, or undefined when the feed does not have it. */
+export function itemWords(item: ReadoutItem, subject: Subject): Phrase | undefined {
+  const { quote, brief } = subject;
+  if (item === 'time') return timeWords(subject.now);
+  if (item === 'changePct') return changeInPercent(quote);
+  if (item === 'change') return changeInPrice(subject);
+  const value = quote[item];
+  if (value === undefined) return undefined;
+  switch (item) {
+    case 'price':
+      return priced(subject, value);
+    case 'high':
+    case 'low':
+      return value > 0 ? labelled(item, priced(subject, value), brief) : undefined;
+    case 'volume':
+    case 'outerVol':
+    case 'innerVol':
+      return labelled(item, lots(value), brief);
+    case 'amount':
+      return labelled(item, (brief ? bigNumber : money)(value), brief);
+    case 'turnoverRate':
+    case 'orderRatio':
+      return labelled(item, signedPercent(value), brief);
+    case 'volumeRatio':
+      return labelled(item, bare(figure(value)), brief);
+    default:
+      return flowWords(item, value, brief);
+  }
+}

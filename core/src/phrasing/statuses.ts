@@ -1,0 +1,77 @@
+import { beijingDate, beijingMinute, dayNumber } from '../calendar';
+import type { FeedKind, Phase } from '../model';
+import type { Phrase } from './tongues';
+
+export const STATUS_WORDS = {
+  CONNECTION_LOST: { zh: '连接中断', tw: '连线中断', yue: '连线中断咗', en: 'Connection lost' },
+  CONNECTION_RESTORED: {
+    zh: '连接已恢复',
+    tw: '连线已恢复',
+    yue: '连线恢复咗',
+    en: 'Connection restored',
+  },
+  FEED_STALE: { zh: '行情已停止更新', yue: '行情停咗更新', en: 'Prices have stopped updating' },
+  FEED_RESUMED: { zh: '行情已恢复更新', yue: '行情恢复咗更新', en: 'Prices are updating again' },
+  NO_MOVERS: { zh: '自选股变化不大', yue: '自选股变化唔大', en: 'No big moves' },
+} as const satisfies Record<string, Phrase>;
+
+export const notLiveWords = (feed: FeedKind): Phrase =>
+  feed === 'replay'
+    ? { zh: '以下是回放行情', yue: '以下系回放行情', en: 'These prices are a replay' }
+    : { zh: '以下是模拟行情', yue: '以下系模拟行情', en: 'These prices are simulated' };
+
+export const catchUpWords = (alerts: number): Phrase =>
+  alerts === 0
+    ? { zh: '继续播报', en: 'Listening again' }
+    : {
+        zh: `继续播报，刚才有${alerts}条提醒`,
+        tw: `继续播报，刚才有${alerts}则提醒`,
+        yue: `继续播报，头先有${alerts}个提醒`,
+        en: `Listening again, with ${alerts} missed ${alerts === 1 ? 'alert' : 'alerts'}`,
+      };
+
+const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+function dayWords(now: number, then: number): Phrase {
+  const daysAhead = dayNumber(then) - dayNumber(now);
+  if (daysAhead === 0) return { zh: '', en: '' };
+  if (daysAhead === 1) return { zh: '明天', yue: '听日', en: ' tomorrow' };
+  const [, month = 1, day] = beijingDate(then).split('-').map(Number);
+  return { zh: `${month}月${day}日`, en: ` on ${MONTHS[month - 1]} ${day}` };
+}
+
+/** Why nothing is being read, and when the market opens, in Beijing time. */
+export function closedWords(
+  phase: Phase,
+  justClosed: boolean,
+  now: number,
+  opening: number,
+): Phrase {
+  const state =
+    phase === 'lunch'
+      ? { zh: '午间休市', en: 'Lunch break' }
+      : phase === 'matched'
+        ? { zh: '集合竞价已结束', en: 'The auction is over' }
+        : { zh: justClosed ? '已收盘' : '现在休市', en: 'The market is closed' };
+  const day = dayWords(now, opening);
+  const time = beijingMinute(opening).replace(/^0/, '');
+  return {
+    zh: `${state.zh}，${day.zh}${time}开盘`,
+    yue: `${state.zh}，${day.yue ?? day.zh}${time}开市`,
+    en: `${state.en}. It opens at ${time} Beijing time${day.en}`,
+  };
+}
+
+/** When an earlier news item came out. */
+export function datelineWords(now: number, published: number): Phrase {
+  const day = dayWords(now, published);
+  const time = beijingMinute(published);
+  return {
+    zh: `${day.zh}${time}的消息`,
+    yue: `${day.zh}${time}嘅消息`,
+    en: `From ${time}${day.en}`,
+  };
+}
