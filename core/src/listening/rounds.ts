@@ -1,0 +1,169 @@
+import { SECOND } from '../calendar';
+import { toMills } from '../market';
+import type { ReadoutItem, StockKey, Tongue } from '../model';
+import {
+  isReadable,
+  itemsAt,
+  nextReadoutSentence,
+  STATUS_WORDS,
+  worded,
+  type Readout,
+} from '../phrasing';
+import type { Sentence } from './host';
+import type { Situation } from './situation';
+import type { Turn } from './turn';
+
+/** A cursor over the watchlist. Nothing is worded until its turn comes. */
+interface Round {
+  number: number;
+  done: Set<StockKey>;
+  /** The stock that is partly read. */
+  partly?: { key: StockKey; said: readonly ReadoutItem[] } | undefined;
+  stocksRead: number;
+}
+
+/** Starts rounds on the interval's grid and walks the watchlist. */
+export class Rounds {
+  only?: StockKey | undefined;
+  private round?: Round | undefined;
+  private started = 0;
+  private sounding = false;
+  private lastSlot?: number | undefined;
+  private readonly lastHeard = new Map<StockKey, number>();
+
+  constructor(
+    private readonly situation: Situation,
+    private readonly onEnd: () => void,
+  ) {}
+
+  /** A round has sentences still to come. */
+  get underWay(): boolean {
+    return this.round !== undefined;
+  }
+
+  /** Ends the round and the grid. The next `tick` starts a new grid, with every stock read. */
+  reset(): void {
+    this.drop();
+    this.lastSlot = undefined;
+    this.lastHeard.clear();
+  }
+
+  drop(): void {
+    if (this.round) this.onEnd();
+    this.round = undefined;
+  }
+
+  /** A slot that falls while the last round is speaking, or while none may start, is skipped. */
+  tick(mayStart: boolean): void {
+    const { mono, setup } = this.situation;
+    const interval = setup.settings.broadcast.intervalSec * SECOND;
+    if (this.round && !this.nextStock(this.round) && this.round.stocksRead > 0) this.drop();
+    if (this.lastSlot !== undefined && mono < this.lastSlot + interval) return;
+    this.lastSlot = this.lastSlot === undefined ? mono : mono - ((mono - this.lastSlot) % interval);
+    if (!mayStart || this.round || this.sounding || this.keys().length === 0) return;
+    this.round = { number: ++this.started, done: new Set(), stocksRead: 0 };
+  }
+
+  /** `previous` is the sentence before: after any other, a stock that is partly read is named again. */
+  turn(previous: Sentence | undefined): Turn | undefined {
+    const { round } = this;
+    if (!round) return undefined;
+    const key = this.nextStock(round);
+    if (!key) return round.stocksRead === 0 ? this.signOfLife(round) : undefined;
+    const said = round.partly?.key === key ? round.partly.said : [];
+    const place = round.stocksRead - (said.length > 0 ? 1 : 0);
+    const nameAgain = previous?.source !== 'readout';
+    return {
+      id: `round:${round.number}:${key}:${said.length}:${said.length > 0 && nameAgain}`,
+      word: (tongue) => {
+        const readout = this.readoutOf(key, place, tongue);
+        // All may have been said when a finished sentence is asked for again.
+        const next = nextReadoutSentence(readout, said, nameAgain) ?? nextReadoutSentence(readout);
+        return {
+          sentence: { source: 'readout', key, text: next?.text ?? '' },
+          begin: () => {
+            this.sounding = true;
+            round.stocksRead = place + 1;
+            round.partly = next && !next.last ? { key, said: next.said } : undefined;
+            if (!round.partly) this.finish(round, key);
+            if (said.length === 0) this.noteHeard(key, readout);
+          },
+          end: (outcome) => {
+            this.sounding = false;
+            if (outcome === 'skipped') this.finish(round, key);
+          },
+        };
+      },
+    };
+  }
+
+  private keys(): StockKey[] {
+    const { watched } = this.situation;
+    return this.only ? [this.only].filter((key) => watched.has(key)) : [...watched.keys()];
+  }
+
+  private nextStock({ partly, done, stocksRead }: Round): StockKey | undefined {
+    const { watched, tongue } = this.situation;
+    if (
+      partly &&
+      watched.has(partly.key) &&
+      nextReadoutSentence(this.readoutOf(partly.key, stocksRead - 1, tongue), partly.said)
+    ) {
+      return partly.key;
+    }
+    return this.keys().find((key) => key !== partly?.key && !done.has(key) && this.hasMoved(key));
+  }
+
+  private finish(round: Round, key: StockKey): void {
+    round.partly = undefined;
+    // Stocks passed over as unmoved stay passed, so the round never turns back.
+    const keys = this.keys();
+    for (const earlier of keys.slice(0, Math.max(keys.indexOf(key), 0))) round.done.add(earlier);
+    round.done.add(key);
+  }
+
+  private priceOf({ quote, now }: Pick<Readout, 'quote' | 'now'>): number {
+    return quote && isReadable(quote, now) ? toMills(quote.price) : 0;
+  }
+
+  private noteHeard(key: StockKey, readout: Readout): void {
+    this.lastHeard.set(key, this.priceOf(readout));
+  }
+
+  private hasMoved(key: StockKey): boolean {
+    const { setup, quotes, now } = this.situation;
+    const { moversPct } = setup.settings.broadcast;
+    const heard = this.lastHeard.get(key);
+    if (moversPct === undefined || heard === undefined) return true;
+    const moved = Math.abs(this.priceOf({ quote: quotes.get(key), now }) - heard);
+    return moved > 0 && moved * 100 >= heard * moversPct - 1e-6;
+  }
+
+  private readoutOf(key: StockKey, place: number, tongue: Tongue): Readout {
+    const { situation } = this;
+    const { items, brief } = situation.setup.settings.broadcast;
+    return {
+      stock: situation.named(key),
+      quote: situation.quotes.get(key),
+      now: situation.now,
+      items: itemsAt(place, items, brief),
+      brief,
+      tongue,
+    };
+  }
+
+  private signOfLife(round: Round): Turn | undefined {
+    if (this.keys().length === 0) return undefined;
+    return {
+      id: `round:${round.number}:unmoved`,
+      word: (tongue) => ({
+        sentence: {
+          source: 'status',
+          type: 'NO_MOVERS',
+          text: worded(STATUS_WORDS.NO_MOVERS, tongue),
+        },
+        begin: () => this.drop(),
+      }),
+    };
+  }
+}
