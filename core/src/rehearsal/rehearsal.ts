@@ -1,0 +1,240 @@
+import { withAlertChanges } from '../alerts';
+import { localMinuteIn, MINUTE, SECOND } from '../calendar';
+import {
+  EMPTY_MEMORY,
+  Listener,
+  memorySchema,
+  type Host,
+  type Notice,
+  type Saving,
+  type Setup,
+  type Sound,
+} from '../listening';
+import { keyOf, parseStockId } from '../market';
+import { withLogEntries, type LogEntry, type StockId } from '../model';
+import { worded } from '../phrasing';
+import { ScriptedMarket, type Action, type Moment, type Script, type Step } from '../script';
+import type { Line } from './transcript';
+import { VirtualClock } from './virtualClock';
+import { VirtualServer } from './virtualServer';
+import { VirtualVoice } from './virtualVoice';
+
+/** How often the app ticks when nothing wakes it. */
+const HEARTBEAT = 100;
+
+const TOASTS = {
+  voiceFallback: {
+    zh: '在线语音不可用，已改用本机语音',
+    en: 'The online voice is unavailable. Using the device voice.',
+  },
+  deviceVoiceFailed: { zh: '本机语音无法发声', en: 'The device voice cannot speak.' },
+};
+
+/** The app's real engine on a virtual phone, hearing a script's market on a virtual clock. */
+export class Rehearsal {
+  readonly clock: VirtualClock;
+  listener: Listener;
+  private readonly market: ScriptedMarket;
+  private readonly server: VirtualServer;
+  private readonly voice: VirtualVoice;
+  private readonly host: Host;
+  private setup: Setup;
+  private memory = EMPTY_MEMORY;
+  private readonly log = new Map<string, { at: number; entry: LogEntry }>();
+  private readonly heard: Line[] = [];
+  private awake = false;
+
+  /** `alterHost` lets a test make the phone misbehave. */
+  constructor(
+    private readonly script: Script,
+    alterHost: (host: Host, clock: VirtualClock) => Host = (host) => host,
+  ) {
+    const { watchlist, alerts, language, settings: broadcast, channels, news, readAloud } = script;
+    this.setup = {
+      watchlist,
+      alerts,
+      language,
+      settings: { broadcast, channels, news: { ...news, readAloud } },
+    };
+    this.market = new ScriptedMarket(script);
+    this.clock = new VirtualClock(this.market.start);
+    this.server = new VirtualServer(this.clock, script.bars);
+    this.voice = new VirtualVoice(
+      this.clock,
+      () => this.server.isDown,
+      (sound) => this.hear(sound),
+    );
+    this.host = alterHost(
+      {
+        feed: this.server,
+        voice: this.voice,
+        wallClock: () => this.clock.now,
+        localMinute: this.phoneMinute(),
+        save: (saving, saved) => {
+          this.store(saving);
+          saved();
+        },
+        notify: (notice) => this.toast(notice),
+        show: () => undefined,
+        wake: () => (this.awake = true),
+      },
+      this.clock,
+    );
+    const earlier: Step[] = [];
+    while (this.market.nextAt < 0) {
+      const moment = this.market.advance();
+      this.server.publish(moment);
+      earlier.push(...moment.actions);
+    }
+    this.listener = this.open();
+    for (const step of earlier) this.act(step);
+  }
+
+  /** Runs on to this many seconds from the start, calling `afterEach` at every moment in between. */
+  runUntil(seconds: number, afterEach?: () => void): void {
+    const { clock, market } = this;
+    const end = seconds * SECOND;
+    for (;;) {
+      if (market.nextAt === clock.elapsed) this.arrive(market.advance());
+      this.settle();
+      afterEach?.();
+      if (clock.elapsed >= end) return;
+      const nextBeat = clock.elapsed - (clock.elapsed % HEARTBEAT) + HEARTBEAT;
+      clock.moveTo(Math.min(nextBeat, market.nextAt, clock.nextTimer, end));
+    }
+  }
+
+  /** Changes what the user has set, as a screen would. */
+  change(change: (setup: Setup) => Partial<Setup>): void {
+    this.setup = { ...this.setup, ...change(this.setup) };
+    this.listener.configure(this.setup);
+  }
+
+  /** Ends the rehearsal. A sentence that is still sounding counts as heard. */
+  finish(): Line[] {
+    const heard = [...this.heard];
+    this.voice.finish();
+    this.settle();
+    const logged = [...this.log.values()].map(({ at, entry }): Line => {
+      const { source, text, spoken, reason, code, type, alertId: id, days } = entry;
+      return { kind: 'logged', at, source, text, spoken, reason, code, type, id, days };
+    });
+    return [
+      ...heard,
+      ...logged,
+      ...this.setup.alerts.map(({ id, state }): Line => ({ kind: 'alert', id, state })),
+    ];
+  }
+
+  private get at(): number {
+    return this.clock.elapsed / SECOND;
+  }
+
+  private phoneMinute(): () => number {
+    const minuteAt = localMinuteIn(this.script.phoneTimeZone);
+    let known = { of: NaN, minute: 0 };
+    return () => {
+      const of = Math.floor(this.clock.now / MINUTE);
+      if (of !== known.of) known = { of, minute: minuteAt(this.clock.now) };
+      return known.minute;
+    };
+  }
+
+  private open(): Listener {
+    const stored = memorySchema.parse(JSON.parse(JSON.stringify(this.memory)));
+    this.listener = new Listener(this.host, this.setup, stored);
+    this.settle();
+    return this.listener;
+  }
+
+  private settle(): void {
+    do {
+      this.awake = false;
+      this.listener.tick(this.clock.elapsed);
+    } while (this.awake);
+  }
+
+  private arrive(moment: Moment): void {
+    for (const step of moment.actions) this.act(step);
+    this.server.publish(moment);
+  }
+
+  private act(step: Step): void {
+    if (step.do) this.perform(step.do);
+    else if (step.remove) this.remove(step.remove);
+  }
+
+  private perform(action: Action): void {
+    const { listener, server, voice } = this;
+    if (action === 'play') listener.play();
+    else if (action === 'stop') listener.stop();
+    else if (action === 'call-start') listener.pause('call');
+    else if (action === 'call-end') listener.resume();
+    else if (action === 'unplug') listener.pause('unplug');
+    else if (action === 'network-down' || action === 'network-up')
+      server.setDown(action === 'network-down');
+    else if (action === 'voice-fail') voice.online = 'fail';
+    else if (action === 'voice-hang') voice.online = 'hang';
+    else if (action === 'voice-ok') voice.online = 'ok';
+    else if (action === 'restart') {
+      listener.close();
+      this.open();
+    }
+  }
+
+  /** A bare code means the stock, or failing that the index, that the watchlist has under it. */
+  private remove(code: string): void {
+    const named = parseStockId(code);
+    const { watchlist } = this.setup;
+    const removed =
+      watchlist.find((stock) => named && keyOf(stock) === keyOf(named)) ??
+      watchlist.find((stock) => stock.code === code);
+    const stays = (stock: StockId) => !removed || keyOf(stock) !== keyOf(removed);
+    this.change(({ alerts }) => ({
+      watchlist: watchlist.filter(stays),
+      alerts: alerts.filter(stays),
+    }));
+  }
+
+  private store({ memory, alerts, log }: Saving): void {
+    this.memory = memory;
+    for (const change of log) {
+      const { at = this.at, entry: earlier = change } = this.log.get(change.id) ?? {};
+      const [entry = change] = withLogEntries([earlier], [change]);
+      this.log.set(change.id, { at, entry });
+    }
+    if (alerts.length > 0)
+      this.change((setup) => ({ alerts: withAlertChanges(setup.alerts, alerts) }));
+  }
+
+  private hear({ sentence, voice }: Sound): void {
+    const { source, text, key, type, id, days } = sentence;
+    this.heard.push({
+      kind: 'spoken',
+      at: this.at,
+      source,
+      voice,
+      text,
+      code: key?.slice(2),
+      type,
+      id,
+      days,
+    });
+  }
+
+  private toast({ kind }: Notice): void {
+    if (kind !== 'trigger')
+      this.heard.push({
+        kind: 'toast',
+        at: this.at,
+        text: worded(TOASTS[kind], this.script.language),
+      });
+  }
+}
+
+/** What a listener would hear and find in the log, if the script really happened. */
+export function rehearse(script: Script): Line[] {
+  const rehearsal = new Rehearsal(script);
+  rehearsal.runUntil(script.seconds);
+  return rehearsal.finish();
+}

@@ -1,0 +1,39 @@
+import { SECOND } from '../calendar';
+import type { Sound, Voice } from '../listening';
+import type { VirtualClock } from './virtualClock';
+
+const PER_CHARACTER = 0.2 * SECOND;
+
+/** Takes 0.2 s a character at speed 1. Its online half can be made to fail or hang. */
+export class VirtualVoice implements Voice {
+  online: 'ok' | 'fail' | 'hang' = 'ok';
+  private finishSound?: (() => void) | undefined;
+
+  constructor(
+    private readonly clock: VirtualClock,
+    private readonly networkIsDown: () => boolean,
+    private readonly onSound: (sound: Sound) => void,
+  ) {}
+
+  fetchClip: Voice['fetchClip'] = ({ text }, reply) => {
+    if (this.networkIsDown() || this.online === 'fail') reply(undefined);
+    else if (this.online === 'ok') reply(`clip:${text}`);
+    return () => undefined;
+  };
+
+  discardClip: Voice['discardClip'] = () => undefined;
+
+  play: Voice['play'] = (sound, ended) => {
+    this.onSound(sound);
+    this.finishSound = () => ended(true);
+    return this.clock.after(
+      ([...sound.sentence.text].length * PER_CHARACTER) / sound.speed,
+      this.finishSound,
+    );
+  };
+
+  /** Ends the sentence that is sounding as heard. */
+  finish(): void {
+    this.finishSound?.();
+  }
+}
