@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ShellProviders } from './src/context/ShellProviders';
+import { AccountServices } from './src/features/account/AccountServices';
 import { RuntimeProvider } from './src/features/listening/RuntimeProvider';
 import { Navigation } from './src/navigation/Navigation';
 import { ElsewhereScreen } from './src/screens/ElsewhereScreen';
@@ -25,7 +26,10 @@ export function App() {
             </ShellProviders>
           )}
         >
-          <ShellProviders>{canDraw && <Navigation />}</ShellProviders>
+          <ShellProviders>
+            <AccountServices />
+            {canDraw && <Navigation />}
+          </ShellProviders>
         </RuntimeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { NoticeToasts } from '../components/player/NoticeToasts';
-import { AccountServices } from '../features/account/AccountServices';
 import { useStrings } from '../i18n';
 import { useColors, useIsDark } from '../theme';
 import { RootStack } from './RootStack';
@@ -27,7 +26,6 @@ export function Navigation() {
     >
       <RootStack />
       <NoticeToasts />
-      <AccountServices />
     </NavigationContainer>
   );
 }

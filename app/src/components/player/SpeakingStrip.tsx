@@ -12,7 +12,7 @@ import { Icon, Inline, Stack, Text } from '../design';
 import { usePlayerStatus } from './usePlayerStatus';
 
 /** The sentence being spoken, or why there is none, with repeat, next and mute. */
-export function SpeakingStrip() {
+export function SpeakingStrip({ flat }: { flat?: boolean }) {
   const styles = useStyles();
   const t = useStrings('player');
   const listener = useListener();
@@ -22,7 +22,11 @@ export function SpeakingStrip() {
   if (!sentence && !status) return null;
   const silenced = !sentence && status?.silenced;
   return (
-    <View role="group" aria-label={t('nowSpeaking')} style={styles.strip}>
+    <View
+      role="group"
+      aria-label={t('nowSpeaking')}
+      style={[styles.strip, !flat && styles.floating]}
+    >
       {/* No live region: a screen reader would talk over the very sentence that it reads. */}
       <Inline accessible grow style={styles.words}>
         <Icon
@@ -74,7 +78,7 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: HAIRLINE,
     borderColor: colors.border,
     backgroundColor: colors.card,
-    boxShadow: shadow.floating,
   },
+  floating: { boxShadow: shadow.floating },
   words: { paddingVertical: space.sm },
 }));

@@ -6,7 +6,7 @@ export const stock = {
   addAlert: { zh: '添加预警', en: 'Add alert' },
   addToWatchlist: { zh: '加入自选', en: 'Add to watchlist' },
   alerts: { zh: '预警', en: 'Alerts' },
-  quote: { zh: '盘口', en: 'Quote' },
+  sector: { zh: '板块', en: 'Sector' },
   flows: { zh: '资金流向', en: 'Money flow' },
   flowsNote: {
     zh: '净流入为正，净流出为负，单位：元。',
@@ -23,7 +23,6 @@ export const stock = {
   sNet: { zh: '小单', en: 'Small' },
   chart: { zh: '日K线', en: 'Daily chart' },
   range: { zh: '图表范围', en: 'Chart range' },
-  days: { zh: '{{count}}日', en: '{{count}} days', enOne: '1 day' },
   daysShort: { zh: '{{count}}日', en: '{{count}}D' },
   chartSummary: {
     zh: '{{count}}个交易日的日K线，{{from}}至{{to}}。收盘价从{{first}}到{{last}}，{{change}}。最高{{high}}，最低{{low}}。',
@@ -46,9 +45,8 @@ export const stock = {
     zh: '今天之前几个交易日的最高价和最低价，以及现价到那里的距离。',
     en: 'The highest and lowest prices of the days before today, and how far the price is from each.',
   },
-  windowHigh: { zh: '前高', en: 'High' },
-  windowLow: { zh: '前低', en: 'Low' },
-  broken: { zh: '已突破', en: 'Broken' },
+  above: { zh: '已突破', en: 'Above it' },
+  below: { zh: '已跌破', en: 'Below it' },
   tooFewBars: { zh: '日线不足', en: 'Too few days' },
   indicators: { zh: '技术指标', en: 'Indicators' },
   nickname: { zh: '播报昵称', en: 'Spoken nickname' },

@@ -1,5 +1,94 @@
-import { Screen } from '../../components/common';
+import { idOf } from '@stock-voice-alert/core/market';
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
+import { StockAlerts } from '../../components/alerts/StockAlerts';
+import { Button, Screen } from '../../components/common';
+import { Inline, Row, RowGroup, Section } from '../../components/design';
+import { tickerOf } from '../../components/market/figures';
+import { SpeakingStrip } from '../../components/player/SpeakingStrip';
+import { BroadcastOnlyButton } from '../../components/stock/BroadcastOnlyButton';
+import { Hero } from '../../components/stock/Hero';
+import { HistoryChart, HistoryLevels } from '../../components/stock/History';
+import { NicknameRow } from '../../components/stock/NicknameRow';
+import { MoneyFlows, QuoteFields } from '../../components/stock/QuoteFields';
+import { useWatchlistEdits } from '../../components/watchlist/useWatchlistEdits';
+import { useQuote } from '../../features/market/hooks';
+import { addStock, selectWatchItem } from '../../features/watchlist/watchlistSlice';
+import { useScript, useStrings } from '../../i18n';
+import type { RouteProps } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-export function StockDetailScreen() {
-  return <Screen title="Stock" />;
+export function StockDetailScreen({ route, navigation }: RouteProps<'StockDetail'>) {
+  const { key } = route.params;
+  const t = useStrings('stock');
+  const script = useScript();
+  const dispatch = useAppDispatch();
+  const { removeWithUndo, sayFull } = useWatchlistEdits();
+  const item = useAppSelector((state) => selectWatchItem(state, key));
+  const quote = useQuote(key);
+  const stock = idOf(key);
+  const name = item?.name ?? quote?.name ?? stock.code;
+
+  const watchedActions = (
+    <>
+      <SpeakingStrip flat />
+      <Inline wrap>
+        <BroadcastOnlyButton stockKey={key} style={styles.action} />
+        <Button
+          small
+          icon={BellPlus}
+          label={t('addAlert')}
+          onPress={() => navigation.navigate('AlertEditor', { key })}
+          style={styles.action}
+        />
+      </Inline>
+    </>
+  );
+  const addAction = (
+    <Button
+      icon={Plus}
+      label={t('addToWatchlist')}
+      disabled={!quote}
+      onPress={() => dispatch(addStock({ ...stock, name })) === 'full' && sayFull()}
+    />
+  );
+
+  return (
+    <Screen
+      showsMarket
+      title={script(name)}
+      subtitle={tickerOf(stock)}
+      footer={item ? watchedActions : addAction}
+    >
+      <Hero stockKey={key} />
+      <QuoteFields stockKey={key} />
+      <HistoryChart stockKey={key} />
+      {item && (
+        <Section title={t('alerts')}>
+          <StockAlerts stockKey={key} />
+        </Section>
+      )}
+      <HistoryLevels stockKey={key} />
+      <MoneyFlows stockKey={key} />
+      {item && (
+        <RowGroup>
+          <NicknameRow item={item} />
+          <Row
+            icon={Trash}
+            tone="caution"
+            title={t('remove')}
+            chevron={false}
+            onPress={() => {
+              navigation.goBack();
+              removeWithUndo(key);
+            }}
+          />
+        </RowGroup>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

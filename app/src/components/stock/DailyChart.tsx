@@ -1,0 +1,106 @@
+import { candlesOf, spanOf, type Candle } from '@stock-voice-alert/core/chart';
+import type { Bar, StockId } from '@stock-voice-alert/core/model';
+import { useState } from 'react';
+import { useStrings } from '../../i18n';
+import { useColors } from '../../theme';
+import { Button, Segments, Sheet } from '../common';
+import { Card, Figure, Inline, Section, Stack, Text, toneOfMove } from '../design';
+import { percentText, priceText } from '../market/figures';
+import { CandleChart } from './CandleChart';
+
+/** Each range with the averages that suit it. Together they show every period that can alert. */
+const RANGES = {
+  30: [5, 10, 20],
+  60: [5, 10, 20],
+  120: [20, 30, 60],
+  250: [60, 120, 250],
+} as const;
+type Range = keyof typeof RANGES;
+const DAYS = Object.keys(RANGES).map(Number) as Range[];
+
+function DayLine({ stock, candle }: { stock: StockId; candle: Candle }) {
+  const t = useStrings('stock');
+  const price = (value: number) => priceText(stock, value);
+  const { date, open, high, low, close, changePct } = candle;
+  return (
+    <Stack accessible>
+      <Inline spread wrap>
+        <Figure variant="label">{date}</Figure>
+        <Figure variant="label" tone={toneOfMove(changePct)}>
+          {price(close)} {percentText(changePct)}
+        </Figure>
+      </Inline>
+      <Text variant="caption" tone="quiet">
+        {t('dayLine', { open: price(open), high: price(high), low: price(low) })}
+      </Text>
+    </Stack>
+  );
+}
+
+export function DailyChart({ stock, bars }: { stock: StockId; bars: readonly Bar[] }) {
+  const t = useStrings('stock');
+  const { lines } = useColors();
+  const [days, setDays] = useState<Range>(60);
+  const [selected, setSelected] = useState<number>();
+  const [listed, setListed] = useState(false);
+  const periods = RANGES[days];
+  const candles = candlesOf(bars, days, periods);
+  const span = spanOf(candles);
+  if (!span) return null;
+  const price = (value: number | undefined) => priceText(stock, value);
+  const shown = candles[selected ?? -1] ?? span.last;
+  const summary = t('chartSummary', {
+    count: candles.length,
+    from: span.first.date,
+    to: span.last.date,
+    first: price(span.first.close),
+    last: price(span.last.close),
+    change: percentText(span.changePct),
+    high: price(span.high),
+    low: price(span.low),
+  });
+  return (
+    <Section
+      title={t('chart')}
+      trailing={
+        <Button small variant="plain" label={t('asList')} onPress={() => setListed(true)} />
+      }
+    >
+      <Card style={{ gap: 12 }}>
+        <Stack gap="xs">
+          <DayLine stock={stock} candle={shown} />
+          <Inline accessible wrap style={{ rowGap: 0 }}>
+            {periods.map((period, line) => (
+              <Figure key={period} variant="caption" style={{ color: lines[line] }}>
+                MA{period} {price(shown.averages[line])}
+              </Figure>
+            ))}
+          </Inline>
+        </Stack>
+        <CandleChart
+          {...{ candles, days, periods, summary, selected }}
+          formatPrice={price}
+          onSelect={setSelected}
+        />
+        <Segments
+          as="radios"
+          label={t('range')}
+          options={DAYS.map((count) => ({ value: count, label: t('daysShort', { count }) }))}
+          value={days}
+          onChange={(range) => {
+            setDays(range);
+            setSelected(undefined);
+          }}
+        />
+      </Card>
+      {listed && (
+        <Sheet visible title={t('asList')} onClose={() => setListed(false)}>
+          <Text tone="quiet">{summary}</Text>
+          {[...candles].reverse().map((candle) => (
+            <DayLine key={candle.date} stock={stock} candle={candle} />
+          ))}
+        </Sheet>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import { priceDecimals } from '@stock-voice-alert/core/market';
+import type { StockKey } from '@stock-voice-alert/core/model';
+import { useStrings } from '../../i18n';
+import { Badge, Figure, Inline, Stack, Text } from '../design';
+import { percentText, priceText, signed } from '../market/figures';
+import { MarketStatus } from '../market/MarketStatus';
+import { useQuoteLook } from '../market/useQuoteLook';
+
+export function Hero({ stockKey }: { stockKey: StockKey }) {
+  const t = useStrings('watchlist');
+  const { quote, price, change, changePct, tone, notes } = useQuoteLook(stockKey);
+  return (
+    <Stack gap="sm" style={{ paddingHorizontal: 4 }}>
+      {quote ? (
+        <Inline accessible wrap style={{ alignItems: 'baseline', columnGap: 12, rowGap: 0 }}>
+          <Figure variant="display" tone={tone}>
+            {priceText(quote, price)}
+          </Figure>
+          {changePct !== undefined && (
+            <Inline>
+              <Figure variant="heading" tone={tone}>
+                {signed(change, priceDecimals(quote))}
+              </Figure>
+              <Figure variant="heading" tone={tone}>
+                {percentText(changePct)}
+              </Figure>
+            </Inline>
+          )}
+        </Inline>
+      ) : (
+        <Text variant="title" tone="quiet">
+          {t('noQuote')}
+        </Text>
+      )}
+      {notes.length > 0 && (
+        <Inline wrap gap="xs">
+          {notes.map((note) => (
+            <Badge key={note.label} {...note} />
+          ))}
+        </Inline>
+      )}
+      <MarketStatus keys={[stockKey]} />
+    </Stack>
+  );
+}

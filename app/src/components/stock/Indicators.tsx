@@ -1,0 +1,41 @@
+import type { Readings } from '@stock-voice-alert/core/chart';
+import { useStrings } from '../../i18n';
+import { space } from '../../theme';
+import { Metric, MetricGrid, RowGroup, Section, Stack, Text } from '../design';
+import { fixed } from '../market/figures';
+
+const INDICATORS = [
+  { title: 'MACD(12,26,9)', lines: ['dif', 'dea', 'macd'], decimals: 3 },
+  { title: 'KDJ(9,3,3)', lines: ['k', 'd', 'j'], decimals: 2 },
+  { title: 'RSI(6)', lines: ['rsi'], decimals: 2 },
+] as const;
+
+export function Indicators({ readings }: { readings: Readings }) {
+  const t = useStrings('stock');
+  return (
+    <Section title={t('indicators')}>
+      <RowGroup>
+        {INDICATORS.map(({ title, lines, decimals }) => (
+          <Stack key={title} gap="xs" style={{ paddingHorizontal: space.md, paddingVertical: 12 }}>
+            <Text variant="label">{title}</Text>
+            {readings[lines[0]] === undefined ? (
+              <Text variant="hint" tone="quiet">
+                {t('tooFewBars')}
+              </Text>
+            ) : (
+              <MetricGrid>
+                {lines.map((line) => (
+                  <Metric
+                    key={line}
+                    label={line.toUpperCase()}
+                    value={fixed(readings[line], decimals)}
+                  />
+                ))}
+              </MetricGrid>
+            )}
+          </Stack>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,64 @@
+import { keyOf } from '@stock-voice-alert/core/market';
+import { MAX_NICKNAME_LENGTH, type WatchItem } from '@stock-voice-alert/core/model';
+import Speech from 'lucide-react-native/icons/speech';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useState } from 'react';
+import { useListener } from '../../features/listening/hooks';
+import { setNickname } from '../../features/watchlist/watchlistSlice';
+import { useScript, useStrings } from '../../i18n';
+import { useAppDispatch } from '../../store/hooks';
+import { Button, IconButton, Sheet, TextField } from '../common';
+import { Row } from '../design';
+
+export function NicknameRow({ item }: { item: WatchItem }) {
+  const t = useStrings('stock');
+  const common = useStrings('common');
+  const script = useScript();
+  const dispatch = useAppDispatch();
+  const listener = useListener();
+  const [open, setOpen] = useState(false);
+  // Outlives the sheet, so that a stray tap outside it loses nothing.
+  const [draft, setDraft] = useState<string>();
+  const typed = draft ?? item.nickname ?? '';
+  const tooLong = typed.trim().length > MAX_NICKNAME_LENGTH;
+  function save() {
+    if (tooLong) return;
+    dispatch(setNickname({ key: keyOf(item), nickname: typed }));
+    setDraft(undefined);
+    setOpen(false);
+  }
+  return (
+    <>
+      <Row
+        icon={Speech}
+        title={t('nickname')}
+        value={item.nickname ?? t('none')}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={open} title={t('nickname')} onClose={() => setOpen(false)}>
+        <TextField
+          autoFocus
+          hideLabel
+          label={t('nickname')}
+          hint={t('nicknameHint')}
+          error={tooLong ? t('nicknameTooLong', { most: MAX_NICKNAME_LENGTH }) : undefined}
+          placeholder={script(item.name)}
+          value={typed}
+          onChangeText={setDraft}
+          onSubmitEditing={save}
+          enterKeyHint="done"
+          control={
+            <IconButton
+              icon={Volume2}
+              tone="brand"
+              label={t('hear')}
+              disabled={tooLong}
+              onPress={() => listener.say([typed.trim() || item.name])}
+            />
+          }
+        />
+        <Button label={common('save')} disabled={tooLong} onPress={save} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { outlookOf } from '@stock-voice-alert/core/alerts';
+import type { DayLevels } from '@stock-voice-alert/core/indicators';
+import { HIGH_LOW_WINDOWS, type Quote } from '@stock-voice-alert/core/model';
+import { useStrings } from '../../i18n';
+import { space } from '../../theme';
+import { Badge, Figure, Inline, RowGroup, Section, Stack, Text } from '../design';
+import { percentText, priceText } from '../market/figures';
+
+interface WindowsProps {
+  quote: Quote;
+  levels: DayLevels;
+}
+
+const SIDES = {
+  N_DAY_HIGH: { name: 'newHigh', passed: 'above', tone: 'rise' },
+  N_DAY_LOW: { name: 'newLow', passed: 'below', tone: 'fall' },
+} as const;
+
+function Level({
+  quote,
+  levels,
+  type,
+  days,
+}: WindowsProps & { type: keyof typeof SIDES; days: number }) {
+  const t = useStrings('stock');
+  const list = useStrings('watchlist');
+  const { name, passed, tone } = SIDES[type];
+  const { price, distancePct, alreadyTrue } = outlookOf({ type, days }, quote, levels);
+  return (
+    <Stack accessible grow style={{ gap: 2 }}>
+      <Text variant="caption" tone="quiet">
+        {list(name, { days })}
+      </Text>
+      <Inline wrap style={{ rowGap: 0 }}>
+        <Figure>{priceText(quote, price)}</Figure>
+        {alreadyTrue ? (
+          <Badge tone={tone} label={t(passed)} />
+        ) : (
+          <Figure variant="caption" tone="quiet">
+            {price === undefined ? t('tooFewBars') : percentText(distancePct)}
+          </Figure>
+        )}
+      </Inline>
+    </Stack>
+  );
+}
+
+/** The levels that make a new high or low today, and the distance to each. */
+export function Windows(props: WindowsProps) {
+  const t = useStrings('stock');
+  return (
+    <Section title={t('windows')} note={t('windowsNote')}>
+      <RowGroup>
+        {HIGH_LOW_WINDOWS.map((days) => (
+          <Inline key={days} style={{ paddingHorizontal: space.md, paddingVertical: 10 }}>
+            <Level {...props} type="N_DAY_HIGH" days={days} />
+            <Level {...props} type="N_DAY_LOW" days={days} />
+          </Inline>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
