@@ -55,3 +55,52 @@ test('errors have one shape and hide the cause of a failure', async () => {
     expect(reply.body).not.toContain('secret');
   }
 });
+
+test('a page on another origin may send a token and read the clock and versions', async () => {
+  const { app, get } = await testServer({ services: [] });
+  const origin = 'http://localhost:8081';
+  const asked = await app.inject({
+    method: 'OPTIONS',
+    url: '/watchlist',
+    headers: { origin, 'access-control-request-method': 'PUT' },
+  });
+  expect(asked.headers['access-control-allow-methods']).toContain('PUT');
+  expect(asked.headers['access-control-allow-headers']).toMatch(/Authorization.*If-Match/);
+  expect((await get('/clock', { origin })).headers['access-control-expose-headers']).toMatch(
+    /Market-Clock.*ETag/,
+  );
+});
+
+test.each([
+  ['127.0.0.1', 200],
+  ['', 429],
+])('with TRUST_PROXY "%s" a second forwarded client gets %i', async (TRUST_PROXY, status) => {
+  const { get } = await testServer({
+    services: [],
+    env: { TRUST_PROXY, RATE_LIMIT_PER_MINUTE: '1' },
+  });
+  await get('/clock', { 'x-forwarded-for': '192.0.2.1' });
+  expect((await get('/clock', { 'x-forwarded-for': '192.0.2.2' })).statusCode).toBe(status);
+});
+
+test('a bad setting is named', async () => {
+  await expect(testServer({ env: { LOG_LEVEL: 'loud' } })).rejects.toThrow(/LOG_LEVEL/);
+  await expect(testServer({ env: { TRUST_PROXY: 'true' } })).rejects.toThrow(/TRUST_PROXY/);
+});
+
+test('/openapi.json describes every route', async () => {
+  const { paths } = (await (await testServer()).get('/openapi.json')).json();
+  expect(Object.keys(paths)).toEqual(
+    expect.arrayContaining(['/quotes', '/events', '/news', '/picks', '/tts', '/watchlist']),
+  );
+  expect(paths['/quotes'].get.parameters.map(({ name }) => name)).toEqual([
+    'since',
+    'wait',
+    'codes',
+    'full',
+  ]);
+  const unexplained = Object.keys(paths).filter((path) =>
+    Object.values(paths[path]).some(({ summary }) => !summary),
+  );
+  expect(unexplained).toEqual([]);
+});

@@ -13,6 +13,7 @@ import { detectorsService } from './detectors/service';
 import { ingestService } from './feed/ingestService';
 import { registerBasics } from './http/basics';
 import { sendError } from './http/errors';
+import { commaList } from './http/queries';
 import { webApp } from './http/webApp';
 import { newsService } from './news/service';
 import { picksService } from './picks/service';
@@ -34,10 +35,15 @@ const SERVICES: Service[] = [
   accountsService,
 ];
 
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')],
+  'Expected addresses, ranges such as 10.0.0.0/8, or loopback',
+);
+
 const settingsSchema = z.object({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
   /** The addresses of reverse proxies whose `X-Forwarded-For` is believed. */
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: commaList(proxySchema).optional(),
   /** From one address. A listener makes about 60, and a carrier may put 2,000 behind one. */
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600_000),
 });

@@ -7,6 +7,8 @@ export interface PastDay {
   market: MarketState;
   /** Ingests every snapshot up to and including this instant. */
   runUntil(instant: number): void;
+  /** Far quicker: ingests only the last snapshot up to this instant. */
+  skipTo(instant: number): void;
 }
 
 /** Where prices come from. A server has one. */

@@ -17,7 +17,7 @@ const schema = {
   tags: ['market'],
   querystring: heldQuerySchema.extend({
     codes: stockKeysQuery,
-    full: z.stringbool().default(false).describe('Adds the order book, sector and float'),
+    full: z.stringbool().default(false).describe('Adds the order book and the float'),
   }),
   response: { 200: z.array(servedQuoteSchema), '4xx': errorSchema },
 };
@@ -28,7 +28,7 @@ const leanTexts = new WeakMap<ServedQuote, string>();
 function leanText(quote: ServedQuote): string {
   let text = leanTexts.get(quote);
   if (text === undefined) {
-    const { bids, asks, floatShares, sector, ...lean } = quote;
+    const { bids, asks, floatShares, ...lean } = quote;
     leanTexts.set(quote, (text = JSON.stringify(lean)));
   }
   return text;
