@@ -26,6 +26,7 @@ export function testProviders(state?: Partial<RootState>) {
     sayMarks: jest.fn(),
     readNews: jest.fn(),
     acknowledge: jest.fn(),
+    adopt: jest.fn(),
     retryNow: jest.fn(),
     now: jest.fn(() => Date.parse('2026-03-02T10:05:00+08:00')),
     onNotice(handler: (notice: Notice) => void) {

@@ -13,6 +13,7 @@ export interface Commands extends Pick<
   | 'sayMarks'
   | 'readNews'
   | 'acknowledge'
+  | 'adopt'
   | 'retryNow'
   | 'now'
 > {

@@ -148,7 +148,7 @@ it('says that the connection is lost, retries, and speaks what happened meanwhil
   market.up = true;
   await phone.run(25);
   expect(store.getState().listening.link).toBe('online');
-  expect(heard(/触及/)).toHaveLength(1);
+  expect(heard(/一度/)).toHaveLength(1);
   expect(heard(/^浦发银行，9\.8/).length).toBeGreaterThan(0);
 });
 

@@ -73,6 +73,7 @@ export class Runtime {
     sayMarks: () => this.listener?.sayMarks(),
     readNews: (items) => this.listener?.readNews(items),
     acknowledge: (alertId, time) => this.listener?.acknowledge(alertId, time),
+    adopt: (trigger) => this.listener?.adopt(trigger),
     retryNow: () => this.listener?.retryNow(),
     now: () => this.listener?.now() ?? Date.now(),
     onNotice: (handler) => {

@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+
+const onPath = () =>
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+    .find((file) => existsSync(file));
+
+/** CHROME_PATH, else a Chromium on the PATH, else Playwright's own. It can reach only loopback. */
+export const launchOptions = (
+  autoplay:
+    'no-user-gesture-required' | 'document-user-activation-required' = 'no-user-gesture-required',
+): LaunchOptions => ({
+  executablePath: process.env.CHROME_PATH || onPath(),
+  args: [
+    `--autoplay-policy=${autoplay}`,
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--no-proxy-server',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  ],
+});
+
+export const CONTEXT_OPTIONS = {
+  viewport: { width: 360, height: 740 },
+  locale: 'en-US',
+  timezoneId: 'Asia/Shanghai',
+} satisfies BrowserContextOptions;

@@ -1,0 +1,38 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { App, type AppOptions } from './app';
+import { Server, type ServerOptions } from './server';
+
+export { expect };
+export * from './app';
+export type { Played } from './recorder';
+export * from './server';
+
+interface Fixtures {
+  /** Starts the real server, which is stopped when the test ends. */
+  serve(options?: ServerOptions): Promise<Server>;
+  /** Opens the app, in the test's page unless given another. An uncaught error fails the test. */
+  open(server: { url: string }, options?: AppOptions & { page?: Page }): Promise<App>;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies.
+  serve: async ({}, use) => {
+    const servers: Server[] = [];
+    await use((options) => {
+      const server = new Server(options);
+      servers.push(server);
+      return server.start();
+    });
+    await Promise.all(servers.map((server) => server.dispose()));
+  },
+
+  open: async ({ page }, use) => {
+    const apps: App[] = [];
+    await use(async ({ url }, options = {}) => {
+      const app = await App.open(options.page ?? page, url, options);
+      apps.push(app);
+      return app;
+    });
+    expect(apps.flatMap((app) => app.errors)).toEqual([]);
+  },
+});
