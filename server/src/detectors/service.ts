@@ -1,3 +1,15 @@
 import type { Service } from '../context';
+import { eventRoutes } from '../routes/events';
+import { Detectors } from './detectors';
 
-export const detectorsService: Service = () => {};
+export const detectorsService: Service = (app, context) => {
+  eventRoutes(app, context);
+  // A script says exactly which events happen.
+  if (context.source.feed === 'script') return;
+  const detectors = new Detectors(
+    context.market,
+    (events) => context.events.add(events),
+    (error) => app.log.error(error),
+  );
+  app.addHook('onClose', () => detectors.stop());
+};

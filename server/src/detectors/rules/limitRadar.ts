@@ -1,0 +1,117 @@
+import { money } from '@stock-voice-alert/core/phrasing';
+import { floatOf, type Stage } from '../reading';
+import { EVERY_TIME, ONCE, type Row } from '../rule';
+import { DOWN, moved, touchedLimit, UP, type Side } from '../side';
+import type { StockDay } from '../stockDay';
+import { THRESHOLDS } from '../thresholds';
+
+const T = THRESHOLDS.limit;
+
+/** The stages in which the book is a real queue. Both auctions are left out. */
+export const WITH_A_QUEUE: readonly Stage[] = ['match', 'waiting', 'continuous'];
+
+const boardOn = (day: StockDay, side: Side) => day.boards[side.direction];
+
+export const sealed = (day: StockDay, side: Side): boolean =>
+  boardOn(day, side).change === 'sealed';
+
+export const opened = (day: StockDay, side: Side): boolean =>
+  boardOn(day, side).change === 'opened';
+
+export const seal = (day: StockDay, side: Side): string =>
+  `封单${money(Math.round(boardOn(day, side).yuan)).zh}`;
+
+/** The seal as a share of its peak. */
+function sealLeft(day: StockDay, side: Side): number {
+  const { yuan, peakYuan } = boardOn(day, side);
+  return peakYuan >= T.leastPeakYuan ? yuan / peakYuan : 1;
+}
+
+function isFirm(day: StockDay, side: Side): boolean {
+  const { shares, yuan, sealedAt } = boardOn(day, side);
+  if (shares === 0 || day.now.clock - sealedAt < T.firmFor) return false;
+  // A seal that has lost half of itself is not called firm, however large it still is.
+  if (sealLeft(day, side) <= T.reducedToShare) return false;
+  return yuan >= T.firmYuan || shares >= (floatOf(day.now.quote) ?? Infinity) * T.firmOfFloat;
+}
+
+function isSmashed(day: StockDay, side: Side): boolean {
+  const { now } = day;
+  const limit = now[side.limit];
+  return (
+    limit !== undefined &&
+    now.clock - boardOn(day, side).openedAt <= T.smashWithin &&
+    moved(side === UP ? DOWN : UP, now, limit, now.price, T.smashPct)
+  );
+}
+
+export const LIMIT_RADAR_RULES: Row<StockDay>[] = [
+  {
+    channel: 'LIMIT_RADAR',
+    up: 'HITTING_LIMIT_UP',
+    down: 'HITTING_LIMIT_DOWN',
+    stages: [...WITH_A_QUEUE, 'closing'],
+    rest: ONCE,
+    holds: ({ now }, side) => touchedLimit(side, now),
+  },
+  {
+    channel: 'LIMIT_RADAR',
+    up: 'FIRMLY_SEALED_LIMIT_UP',
+    down: 'FIRMLY_SEALED_LIMIT_DOWN',
+    stages: WITH_A_QUEUE,
+    rest: THRESHOLDS.rest,
+    holds: isFirm,
+    detail: seal,
+  },
+  {
+    channel: 'LIMIT_RADAR',
+    up: 'LIMIT_UP_SEAL_SHARPLY_REDUCED',
+    down: 'LIMIT_DOWN_SEAL_SHARPLY_REDUCED',
+    stages: WITH_A_QUEUE,
+    rest: THRESHOLDS.rest,
+    holds: (day, side) => sealLeft(day, side) <= T.reducedToShare,
+    detail: seal,
+  },
+  {
+    channel: 'LIMIT_RADAR',
+    up: 'CONSECUTIVE_LIMIT_BOARD_EXPECTED_TO_OPEN',
+    stages: WITH_A_QUEUE,
+    rest: THRESHOLDS.rest,
+    holds: (day, side) =>
+      sealLeft(day, side) < T.expectedToOpenBelowShare && day.streak() >= T.streakDays,
+    detail: seal,
+  },
+  {
+    channel: 'LIMIT_RADAR',
+    up: 'LIMIT_UP_OPENED',
+    down: 'LIMIT_DOWN_OPENED',
+    stages: WITH_A_QUEUE,
+    rest: EVERY_TIME,
+    holds: opened,
+  },
+  {
+    channel: 'LIMIT_RADAR',
+    up: 'CONSECUTIVE_LIMIT_BOARD_OPENED',
+    stages: WITH_A_QUEUE,
+    rest: ONCE,
+    holds: (day, side) => opened(day, side) && day.streak() >= T.streakDays,
+    detail: (day) => `此前${day.streak()}连板`,
+  },
+  {
+    channel: 'LIMIT_RADAR',
+    up: 'LIMIT_UP_SMASHED',
+    down: 'LIMIT_DOWN_PRIED_OPEN',
+    stages: WITH_A_QUEUE,
+    rest: THRESHOLDS.rest,
+    holds: isSmashed,
+  },
+  {
+    channel: 'LIMIT_RADAR',
+    up: 'LIMIT_UP_RESEALED',
+    down: 'LIMIT_DOWN_AGAIN',
+    stages: WITH_A_QUEUE,
+    rest: EVERY_TIME,
+    holds: (day, side) => sealed(day, side) && boardOn(day, side).openings > 0,
+    detail: seal,
+  },
+];
