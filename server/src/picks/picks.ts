@@ -1,0 +1,98 @@
+import { setImmediate as otherWork } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  beijingDate,
+  beijingIso,
+  MINUTE,
+  previousTradingDay,
+  timeOfDay,
+} from '@stock-voice-alert/core/calendar';
+import { historyBefore, keyOf } from '@stock-voice-alert/core/market';
+import type { LatePick, Quote } from '@stock-voice-alert/core/model';
+import { PICKING } from '@stock-voice-alert/core/picks';
+import type { MarketState } from '../feed/marketState';
+import { followBars, followQuote } from './followUp';
+import type { KeptPick, PickBook } from './pickBook';
+import { qualifies, rate, SCREEN } from './screen';
+
+export const SCREEN_EVERY = MINUTE;
+/** An older quote is no price to pick at. */
+const FRESH_FOR = 2 * MINUTE;
+const SHANGHAI_COMPOSITE = 'SH000001';
+
+const bestFirst = (a: LatePick, b: LatePick) => b.score - a.score || a.id.localeCompare(b.id);
+
+/** Makes a market's picks and follows them into the next day. */
+export class Picks {
+  private lastScreening: number | undefined;
+
+  constructor(
+    private readonly market: MarketState,
+    private readonly book: PickBook,
+  ) {}
+
+  of(date: string): LatePick[] {
+    const { bars, clock } = this.market;
+    return this.book
+      .read(date)
+      .filter((pick) => Date.parse(pick.time) <= clock.now())
+      .map((pick) =>
+        pick.settled ? pick : followBars(pick, bars.of(keyOf(pick)), clock.amendments),
+      )
+      .sort(bestFirst);
+  }
+
+  /** Once in each minute of the picking time, adds the best newcomers while there is room. */
+  async screen(): Promise<void> {
+    const { market, book } = this;
+    const now = market.clock.now();
+    const date = beijingDate(now);
+    const due = timeOfDay(now) >= PICKING.from && market.clock.phase() === 'continuous';
+    const screening = Math.floor(now / SCREEN_EVERY);
+    if (!due || screening === this.lastScreening) return;
+    this.lastScreening = screening;
+    if (book.read(date).length >= SCREEN.mostPicks) return;
+
+    const isFresh = (quote: Quote) => now - Date.parse(quote.time) <= FRESH_FOR;
+    const index = market.quote(SHANGHAI_COMPOSITE);
+    const indexPct = index && isFresh(index) ? index.changePct : undefined;
+    const candidates: KeptPick[] = [];
+    for (const quote of market.quotes().filter((quote) => qualifies(quote) && isFresh(quote))) {
+      // Each candidate's bars may come from disk.
+      await otherWork();
+      const { code, market: exchange, name = code, price, prevClose } = quote;
+      const key = keyOf(quote);
+      const { bars } = historyBefore(quote, market.bars.of(key), market.clock.amendments);
+      candidates.push({
+        id: `${date}-${key}`,
+        date,
+        time: beijingIso(now),
+        code,
+        market: exchange,
+        name,
+        pickPrice: price,
+        prevClose: prevClose || undefined,
+        ...rate({ quote, bars, indexPct }),
+      });
+    }
+    const kept = book.read(date);
+    const newcomers = candidates
+      .filter(({ id }) => !kept.some((pick) => pick.id === id))
+      .sort(bestFirst)
+      .slice(0, Math.max(SCREEN.mostPicks - kept.length, 0));
+    if (newcomers.length > 0) await book.write(date, [...kept, ...newcomers]);
+  }
+
+  /** Brings the previous trading day's picks up to the latest quotes. */
+  async follow(): Promise<void> {
+    const { market, book } = this;
+    const { amendments } = market.clock;
+    const date = beijingDate(previousTradingDay(market.clock.now(), amendments));
+    const kept = book.read(date);
+    const followed = kept.map((pick) => {
+      const quote = market.quote(keyOf(pick));
+      return quote ? followQuote(pick, quote, market.bars.of(keyOf(pick)), amendments) : pick;
+    });
+    if (!isDeepStrictEqual(followed, kept)) await book.write(date, followed);
+  }
+}
