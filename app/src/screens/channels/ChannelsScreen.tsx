@@ -1,5 +1,62 @@
-import { Screen } from '../../components/common';
+import { CHANNEL_LABELS, CHANNELS, type Channel } from '@stock-voice-alert/core/model';
+import Activity from 'lucide-react-native/icons/activity';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Gavel from 'lucide-react-native/icons/gavel';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Radar from 'lucide-react-native/icons/radar';
+import Zap from 'lucide-react-native/icons/zap';
+import { Screen, Switch } from '../../components/common';
+import { Row, RowGroup, Text, type Glyph } from '../../components/design';
+import { useChannel } from '../../features/channels/useChannel';
+import { useLabel, useStrings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+
+const ICONS: Record<Channel, Glyph> = {
+  AUCTION: Gavel,
+  STOCK: Zap,
+  LIMIT_RADAR: Radar,
+  INDEX: ChartLine,
+  SECTOR: LayoutGrid,
+  INDICATOR: Activity,
+  NEW_HIGH_LOW: ArrowUpDown,
+};
+
+function ChannelRow({ channel }: { channel: Channel }) {
+  const t = useStrings('channels');
+  const title = useLabel()(CHANNEL_LABELS[channel]);
+  const navigation = useAppNavigation();
+  const { enabled, scope, types, allTypes, windows, silence, change } = useChannel(channel);
+  const chosen =
+    channel === 'NEW_HIGH_LOW' && types.length === allTypes.length
+      ? t('windowList', { days: windows.join('/') })
+      : t('typeCount', { on: types.length, total: allTypes.length });
+  return (
+    <Row
+      icon={ICONS[channel]}
+      title={title}
+      hint={silence ? t(silence) : `${t(scope)} · ${chosen}`}
+      chevron
+      onPress={() => navigation.navigate('ChannelTypes', { channel })}
+      controls={
+        <Switch label={title} checked={enabled} onChange={(on) => change({ enabled: on })} />
+      }
+    />
+  );
+}
 
 export function ChannelsScreen() {
-  return <Screen title="Channels" />;
+  const t = useStrings('channels');
+  return (
+    <Screen title={t('title')}>
+      <RowGroup>
+        {CHANNELS.map((channel) => (
+          <ChannelRow key={channel} channel={channel} />
+        ))}
+      </RowGroup>
+      <Text variant="hint" tone="quiet">
+        {t('note')}
+      </Text>
+    </Screen>
+  );
 }

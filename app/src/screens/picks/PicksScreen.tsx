@@ -1,7 +1,112 @@
-import { useStrings } from '../../i18n';
+import type { LatePick } from '@stock-voice-alert/core/model';
+import { tongueOf } from '@stock-voice-alert/core/phrasing';
+import { pickSentences } from '@stock-voice-alert/core/picks';
+import type { UseQueryResult } from '@tanstack/react-query';
+import Clock from 'lucide-react-native/icons/clock';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import type { ComponentType, ReactNode } from 'react';
+import { Banner, Button, EmptyState, ErrorState, Skeleton } from '../../components/common';
+import { FeedBadge, Inline, RowGroup, Section, Text } from '../../components/design';
+import { FollowUpRow } from '../../components/picks/FollowUpRow';
+import { PickRow } from '../../components/picks/PickRow';
+import { useListener } from '../../features/listening/hooks';
+import { useMarketClock } from '../../features/market/hooks';
+import { usePickDays, usePicks } from '../../features/picks/hooks';
+import { selectSettings } from '../../features/settings/settingsSlice';
+import { useShownLanguage, useStrings } from '../../i18n';
 import { TabScreen } from '../../navigation/TabScreen';
+import { useAppSelector } from '../../store/hooks';
+
+interface PickListProps {
+  query: UseQueryResult<LatePick[]>;
+  row: ComponentType<{ pick: LatePick }>;
+  empty: ReactNode;
+}
+
+function PickList({ query, row: PickLine, empty }: PickListProps) {
+  const { data, errorUpdateCount, refetch } = query;
+  if (!data) {
+    return errorUpdateCount > 0 ? (
+      <ErrorState onRetry={() => void refetch()} />
+    ) : (
+      <Skeleton rows={2} />
+    );
+  }
+  if (data.length === 0) return empty;
+  return (
+    <RowGroup>
+      {data.map((pick) => (
+        <PickLine key={pick.id} pick={pick} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function ReadAloud({ picks }: { picks: LatePick[] }) {
+  const t = useStrings('picks');
+  const listener = useListener();
+  const voice = useAppSelector((state) => selectSettings(state).broadcast.voiceId);
+  const tongue = tongueOf(voice, useShownLanguage());
+  const simulated = useMarketClock()?.live === false;
+  return (
+    <Button
+      small
+      variant="secondary"
+      icon={Volume2}
+      label={t('readAloud')}
+      onPress={() => listener.say(pickSentences(picks, tongue, { simulated }))}
+    />
+  );
+}
+
+const EMPTY = {
+  ahead: { icon: Clock, title: 'notYet', message: 'notYetDetail' },
+  running: { icon: SearchX, title: 'noneYet', message: 'noneYetDetail' },
+  over: { icon: SearchX, title: 'none', message: 'noneDetail' },
+} as const;
 
 export function PicksScreen() {
-  const t = useStrings('common');
-  return <TabScreen title={t('tabPicks')} />;
+  const t = useStrings('picks');
+  const clock = useMarketClock();
+  const { latest, previous, isToday, picking } = usePickDays();
+  const candidates = usePicks(latest);
+  const followUp = usePicks(previous);
+  const { icon, title, message } = EMPTY[picking];
+
+  return (
+    <TabScreen
+      title={t('title')}
+      header={<Banner title={t('disclaimer')} message={t('disclaimerDetail')} />}
+    >
+      {clock?.live === false && (
+        <Inline>
+          <FeedBadge feed={clock.feed} />
+        </Inline>
+      )}
+      <Section
+        title={isToday ? t('today') : t('onDate', { date: latest })}
+        trailing={!!candidates.data?.length && <ReadAloud picks={candidates.data} />}
+        note={t('criteria')}
+      >
+        <PickList
+          query={candidates}
+          row={PickRow}
+          empty={<EmptyState icon={icon} title={t(title)} message={t(message)} />}
+        />
+      </Section>
+      {candidates.data && (
+        <Section
+          title={t('followUp')}
+          note={followUp.data?.length ? t('followUpNote', { date: previous }) : undefined}
+        >
+          <PickList
+            query={followUp}
+            row={FollowUpRow}
+            empty={<Text tone="quiet">{t('noFollowUp', { date: previous })}</Text>}
+          />
+        </Section>
+      )}
+    </TabScreen>
+  );
 }

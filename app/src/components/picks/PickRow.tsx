@@ -1,0 +1,73 @@
+import { beijingMinute } from '@stock-voice-alert/core/calendar';
+import { keyOf } from '@stock-voice-alert/core/market';
+import { MAX_WATCH_ITEMS, type LatePick } from '@stock-voice-alert/core/model';
+import { pickTagLabel } from '@stock-voice-alert/core/picks';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
+import { useToast } from '../../context';
+import { addStock, selectWatchItem } from '../../features/watchlist/watchlistSlice';
+import { useLabel, useScript, useStrings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { space } from '../../theme';
+import { IconButton } from '../common';
+import { Badge, Figure, Inline, Row, Stack, Text } from '../design';
+import { priceText } from '../market/figures';
+
+export function PickRow({ pick }: { pick: LatePick }) {
+  const t = useStrings('picks');
+  const label = useLabel();
+  const name = useScript()(pick.name);
+  const key = keyOf(pick);
+  const watched = useAppSelector((state) => selectWatchItem(state, key) !== undefined);
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const toast = useToast();
+
+  function add() {
+    const full = dispatch(addStock(pick)) === 'full';
+    toast(
+      full
+        ? { message: t('full', { most: MAX_WATCH_ITEMS }), tone: 'caution' }
+        : { message: t('watched', { name }) },
+    );
+  }
+
+  return (
+    <Stack testID={`pick-${key}`}>
+      <Row
+        title={name}
+        hint={`${pick.code} · ${t('pickedAt', { time: beijingMinute(Date.parse(pick.time)) })}`}
+        onPress={() => navigation.navigate('StockDetail', { key })}
+        trailing={
+          <Stack style={styles.figures}>
+            <Figure>{priceText(pick, pick.pickPrice)}</Figure>
+            <Text variant="hint" tone="quiet">
+              {t('score', { score: pick.score })}
+            </Text>
+          </Stack>
+        }
+        controls={
+          <IconButton
+            icon={watched ? Check : Plus}
+            label={t(watched ? 'watched' : 'add', { name })}
+            tone={watched ? 'quiet' : 'brand'}
+            tinted={!watched}
+            onPress={add}
+          />
+        }
+      />
+      <Inline wrap gap="xs" style={styles.tags}>
+        {pick.tags.map((tag) => (
+          <Badge key={tag} label={label(pickTagLabel(tag))} />
+        ))}
+      </Inline>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end', gap: 2 },
+  tags: { paddingHorizontal: space.md, paddingBottom: 12 },
+});
