@@ -7,8 +7,9 @@ const PADDING = new RegExp(
   [
     '消息面上|据悉|据报道|据了解|数据显示|消息称|公告称|公告显示|截至目前|截至发稿|值得注意的是',
     '持续|继续|延续|进一步|震荡|快速|迅速|急速|直线|短线|异动|大幅|明显|显著|集体|纷纷|全线|整体|表现|强势(?=涨停)',
+    '早盘|午后|尾盘|上午|下午|盘面上|反复|同步|双双|大关|关口|合计|总计|最新|指出|发文|公告$|称$',
     '盘中|日内|今日|今天|目前|当前|现已|现在|刚刚|正式|已经|宣布|表示|方面|相关|操作',
-    '概念股|板块|概念|个股|股票|人民币(?=$)|(?<=[万亿\\d])元|[的了已]|现(?=[涨跌报])',
+    '概念股|板块|概念|个股|股票|人民币(?=$)|(?<=[万亿\\d])元|股(?=[涨跌])|[的了已均]|现(?=[涨跌报])',
     '\\b(?:the|an?|has|have|now|today|says|said)\\b',
   ].join('|'),
   'g',
@@ -38,9 +39,13 @@ const SYNONYMS: readonly (readonly [RegExp, string])[] = [
 export const lettersOf = (text: string): string =>
   text.toLowerCase().replace(/(?!(?<=\d)\.\d)[^\p{L}\p{N}%]/gu, '');
 
+const bare = (clause: string) => clause.toLowerCase().replace(/[，。！？；,;\s]+$/, '');
+
+/** Twice over, since dropping one word can leave another in a place where it is padding. */
 export const gistOf = (clause: string): string =>
   lettersOf(
-    SYNONYMS.reduce((text, [words, one]) => text.replace(words, one), clause.toLowerCase())
+    SYNONYMS.reduce((text, [words, one]) => text.replace(words, one), bare(clause))
+      .replace(PADDING, '')
       .replace(PADDING, '')
       .replace(/(\.\d*?)0+(?!\d)/g, '$1'),
   );

@@ -16,17 +16,12 @@ const SHORT_HEADLINE = 10;
 
 const lengthOf = (sentences: readonly string[]): number => sentences.join('').length;
 
-/** The sentence without the opening clauses that the headline has just said. */
-function afterHeadline(sentence: string, headline: string): string {
-  const said = clausesOf(headline).map(gistOf);
-  const whole = said.join('');
+/** The sentence without its opening clauses, if those say just what was said already. */
+function without(said: string, sentence: string): string {
   const clauses = clausesOf(sentence);
   const gists = clauses.map(gistOf);
-  for (let count = clauses.length; count > 0; count--) {
-    const opening = gists.slice(0, count).join('');
-    if (opening && (opening === whole || opening === said[0])) return clauses.slice(count).join('');
-  }
-  return sentence;
+  const last = gists.findLastIndex((_, index) => gists.slice(0, index + 1).join('') === said);
+  return said ? clauses.slice(last + 1).join('') : sentence;
 }
 
 /** Whether a sentence holds the headline word for word, or a long one with a few words put in. */
@@ -43,17 +38,19 @@ function storyParts({ title, body }: Pick<NewsItem, 'title' | 'body'>, chinese: 
   const sentences = splitSentences(speakable(body, chinese));
   if (headline.length === 0) return { headline: sentences.slice(0, 1), rest: sentences.slice(1) };
 
-  const letters = lettersOf(headline.join(''));
+  const said = headline.flatMap(clausesOf).map(gistOf);
   const rest = sentences
     .filter((sentence) => !headline.some((line) => lettersOf(line) === lettersOf(sentence)))
-    .map((sentence) => afterHeadline(sentence, headline.join('，')))
+    .map((sentence) => without(said.join(''), sentence))
     .filter(Boolean);
 
   // A body that opens with the headline inside a longer sentence takes the headline's place.
-  const [first = ''] = rest;
-  if (!retells(lettersOf(first), letters)) return { headline, rest };
+  const [first = '', ...others] = rest;
+  if (!retells(lettersOf(first), lettersOf(headline.join('')))) {
+    return { headline, rest: [without(said[0] ?? '', first), ...others].filter(Boolean) };
+  }
   return first.length <= limits.stretched
-    ? { headline, lead: [first], rest: rest.slice(1) }
+    ? { headline, lead: [first], rest: others }
     : { headline, rest: [] };
 }
 

@@ -7,6 +7,23 @@ const CLAUSE_END = ' ';
 /** Beyond this, a clause may lean on the one before it for its subject. */
 const MOST_REORDERED = 3;
 
+/** Figures, Latin names, and words that turn a statement round or make it less than certain. */
+const WEIGHTY =
+  /[\da-z.%零一二两三四五六七八九十百千万亿不未无没非否拒停止取消暂延拟将或传若涨跌升降增减]/;
+const MOST_LEFT_OUT = 0.25;
+
+/** Whether a clause is the earlier one with a light word or two missing. Its subject must stay. */
+function abridges(earlier: string, later: string): boolean {
+  if (later.length < earlier.length * (1 - MOST_LEFT_OUT) || !earlier.startsWith(later.slice(0, 4)))
+    return false;
+  let at = 0;
+  for (const letter of earlier) {
+    if (letter === later[at]) at++;
+    else if (WEIGHTY.test(letter)) return false;
+  }
+  return at === later.length;
+}
+
 /** What an item tells, as a short text to store and later hand to `isSameStory`. */
 export const storyOf = (item: NewsItem): string =>
   readPart(item, isChinese(item.title + item.body), false)
@@ -25,6 +42,7 @@ export function isSameStory(earlier: string, later: string): boolean {
   const telling = later.split(CLAUSE_END);
   const whole = telling.join('');
   if (told.some((_, last) => told.slice(0, last + 1).join('') === whole)) return true;
+  if (telling.every((clause, index) => abridges(told[index] ?? '', clause))) return true;
   return (
     told.length <= MOST_REORDERED && [...told].sort().join('') === [...telling].sort().join('')
   );

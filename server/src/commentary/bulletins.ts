@@ -1,5 +1,5 @@
 import { money, type Phrase, percentMove } from '@stock-voice-alert/core/phrasing';
-import { type Copy, joined, phrase } from './copy';
+import { type Copy, joined, phrase, sameInAll } from './copy';
 import {
   againstYesterday,
   breadthLine,
@@ -15,7 +15,7 @@ import {
   within,
 } from './lines';
 import type { Breadth, IndexLevel, Overview } from './overview';
-import type { Bulletin, Summary } from './rundown';
+import type { Bulletin, Review, Summary } from './rundown';
 
 const OPENERS: Record<Summary['topic'], Phrase[]> = {
   auction: [{ zh: '集合竞价结束', en: 'The opening auction is over' }],
@@ -43,34 +43,56 @@ function spotlight(breadth: Breadth, turn: number): Phrase | undefined {
 function breadthLines(topic: Summary['topic'], breadth: Breadth, turn: number): Copy['body'] {
   if (topic === 'auction') return [breadthLine(breadth, 'opening'), sectorLine(breadth, 'best')];
   const isClose = topic === 'close';
-  const counts = [
+  return [
     breadthLine(breadth, isClose ? 'closed' : 'trading'),
     turnoverLine(breadth, isClose),
+    topic === 'pulse' ? spotlight(breadth, Math.floor(turn / 2)) : undefined,
   ];
-  if (topic === 'open' || topic === 'pulse') return [...counts, spotlight(breadth, turn)];
-  return [
-    ...counts,
-    sectorLine(breadth, 'best'),
-    sectorLine(breadth, 'worst'),
-    stockLine(breadth, 'best'),
-    stockLine(breadth, 'worst'),
-  ];
+}
+
+/** The first line that there is becomes the headline. */
+function headed(opener: Phrase | undefined, lines: Copy['body']): Copy {
+  const [headline = sameInAll(''), ...body] = lines.filter((line) => line !== undefined);
+  if (!opener) return { title: headline, body };
+  const title = phrase((say) => ({
+    zh: `${say(opener)}，${say(headline)}`,
+    en: `${say(opener)}: ${say(headline)}`,
+  }));
+  return { title, body };
 }
 
 function summary(topic: Summary['topic'], { indexes, breadth }: Overview, turn: number): Copy {
   const move = topic === 'auction' ? indexGap : indexMove;
+  const stocks = breadth ? breadthLines(topic, breadth, turn) : [];
+  // Every other pulse goes straight in, which leaves the voice time for the last line.
+  if (turn % 2 === 1) return headed(undefined, [joined(indexes.map(move)), ...stocks]);
   const [first, ...others] = indexes;
-  const [headline, ...body] = [
+  const opener = OPENERS[topic][(turn / 2) % OPENERS[topic].length];
+  return headed(opener, [
     first && joined([move(first), indexLevel(first)]),
     joined(others.map(move)),
-    ...(breadth ? breadthLines(topic, breadth, turn) : []),
-  ].filter((line) => line !== undefined);
-  const opener = OPENERS[topic][turn % OPENERS[topic].length];
-  const title = phrase((say) => {
-    const [before, after] = [opener, headline].map((part) => (part ? say(part) : ''));
-    return { zh: `${before}，${after}`, en: `${before}: ${after}` };
-  });
-  return { title, body };
+    ...stocks,
+  ]);
+}
+
+const REVIEWS = {
+  morning: { zh: '上午回顾', yue: '上昼回顾', en: 'The morning in review' },
+  day: { zh: '全天回顾', yue: '全日回顾', en: 'The day in review' },
+} satisfies Record<Review['topic'], Phrase>;
+
+function review({ topic, breadth }: Review): Copy {
+  const scope = phrase((say) => ({
+    zh: `看${say(scopeOf(breadth))}的强弱`,
+    yue: `睇${say(scopeOf(breadth))}嘅强弱`,
+    en: `the best and worst of ${say(scopeOf(breadth))}`,
+  }));
+  return headed(REVIEWS[topic], [
+    scope,
+    sectorLine(breadth, 'best'),
+    sectorLine(breadth, 'worst'),
+    stockLine(breadth, 'best'),
+    stockLine(breadth, 'worst'),
+  ]);
 }
 
 /** Red is up on the mainland and in Taiwan, but not in Hong Kong. */
@@ -98,10 +120,10 @@ function indexTurn(turned: readonly IndexLevel[], turn: number): Copy {
           zh: `现${say(percentMove(index.changePct))}`,
           en: `now ${say(percentMove(index.changePct))}`,
         }));
-  return {
-    title: joined(headlines) ?? { zh: '', en: '' },
-    body: turned.map((index) => joined([standing(index), indexLevel(index)])),
-  };
+  return headed(undefined, [
+    joined(headlines),
+    ...turned.map((index) => joined([standing(index), indexLevel(index)])),
+  ]);
 }
 
 /** Words a bulletin. `turn` counts the earlier ones of its topic, and varies the wording. */
@@ -142,9 +164,12 @@ export function copyOf(bulletin: Bulletin, overview: Overview, turn: number): Co
       }));
       const share = againstYesterday(breadth, false);
       const soFar =
-        share && phrase((say) => ({ zh: `目前${say(share)}`, en: `That is ${say(share)}` }));
+        share && phrase((say) => ({ zh: `目前已${say(share)}`, en: `That is ${say(share)}` }));
       return { title, body: [soFar] };
     }
+    case 'morning':
+    case 'day':
+      return review(bulletin);
     default:
       return summary(bulletin.topic, overview, turn);
   }

@@ -5,7 +5,7 @@ import { copyOf } from './bulletins';
 import { type Copy, textOf } from './copy';
 import { DEMO_ANGLES } from './demoStories';
 import { type Breadth, type Overview, overviewOf } from './overview';
-import { isSetPiece, isWorthALook, NEW_DAY, nextBulletins } from './rundown';
+import { isOnceADay, isWorthALook, NEW_DAY, nextBulletins } from './rundown';
 import { YesterdaysTurnover } from './yesterday';
 
 /** In market time. A whole market's overview is too much work to repeat for every batch. */
@@ -42,7 +42,7 @@ export class Commentator {
     const items = bulletins.map((bulletin) => {
       const copy = copyOf(bulletin, overview, this.nextTurn(bulletin.topic, now));
       // A set piece has one id a day, so that a restart cannot give it again.
-      const name = isSetPiece(bulletin) ? bulletin.topic : `${bulletin.topic}-${now}`;
+      const name = isOnceADay(bulletin) ? bulletin.topic : `${bulletin.topic}-${now}`;
       return this.item('LIVE', name, now, copy);
     });
     const { breadth } = overview;

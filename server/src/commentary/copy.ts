@@ -23,8 +23,6 @@ export const phrase = (build: (say: (part: Phrase) => string) => Phrase): Phrase
 export const sameInAll = (text: string): Phrase => ({ zh: text, en: text });
 
 /** Clauses between commas, or undefined if there is none. */
-export function joined(clauses: readonly [Phrase, ...(Phrase | undefined)[]]): Phrase;
-export function joined(clauses: readonly (Phrase | undefined)[]): Phrase | undefined;
 export function joined(clauses: readonly (Phrase | undefined)[]): Phrase | undefined {
   const given = clauses.filter((clause) => clause !== undefined);
   if (given.length === 0) return undefined;

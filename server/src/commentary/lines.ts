@@ -84,8 +84,8 @@ export function againstYesterday(breadth: Breadth, isWholeDay: boolean): Phrase 
     const share = roundTo((turnover / turnoverYesterday) * 100, 0);
     if (share === 0) return undefined;
     return {
-      zh: `是上一交易日全天的${share}%`,
-      yue: `係上个交易日全日嘅${share}%`,
+      zh: `达上日全天的${share}%`,
+      yue: `达上日全日嘅${share}%`,
       en: `${share}% of the last full session`,
     };
   }

@@ -10,7 +10,7 @@ import {
   SECOND,
   timeOfDay,
 } from '@stock-voice-alert/core/calendar';
-import type { Overview } from './overview';
+import type { Breadth, Overview } from './overview';
 import { NO_TURNS, type Turn, type Turns, turningPoints } from './turningPoints';
 
 /** The exchanges' prints take a few seconds to arrive after a bell. */
@@ -24,15 +24,19 @@ const SET_PIECES = [
 ] as const;
 
 const PULSE_EVERY = 10 * MINUTE;
+const LONGEST_SILENCE = 11 * MINUTE;
+const PULSE_AFTER_A_TURN = MINUTE;
 /** A market that has moved this much gets its pulse in half the time. */
 const LIVELY_INDEX_PCT = 0.3;
 const LIVELY_SHARE_OF_STOCKS = 0.15;
 
 export type Summary = { topic: (typeof SET_PIECES)[number]['topic'] | 'pulse' };
-export type Bulletin = Summary | Turn;
+/** The leaders and laggards, for which a summary has no time. */
+export type Review = { topic: 'morning' | 'day'; breadth: Breadth };
+export type Bulletin = Summary | Review | Turn;
 
-export const isSetPiece = (bulletin: Bulletin): boolean =>
-  SET_PIECES.some(({ topic }) => topic === bulletin.topic);
+export const isOnceADay = ({ topic }: Bulletin): boolean =>
+  topic === 'morning' || topic === 'day' || SET_PIECES.some((piece) => piece.topic === topic);
 
 /** What the commentary remembers of one trading day. */
 export interface Rundown {
@@ -84,6 +88,12 @@ function isPulseDue(last: Overview | undefined, overview: Overview): boolean {
   return overview.now - last.now >= wait && figuresOf(overview) !== figuresOf(last);
 }
 
+function reviewAfter(topic: Summary['topic'], breadth: Breadth | undefined): Review[] {
+  const hasMovers = breadth?.stocks.some(({ name, changePct }) => name && changePct !== 0);
+  if (!breadth || !hasMovers || (topic !== 'lunch' && topic !== 'close')) return [];
+  return [{ topic: topic === 'lunch' ? 'morning' : 'day', breadth }];
+}
+
 /** What there is to say about this overview, and what to remember for the next. */
 export function nextBulletins(
   rundown: Rundown,
@@ -97,11 +107,13 @@ export function nextBulletins(
     ? turningPoints(rundown.turns, overview)
     : { turns: rundown.turns, found: [] };
   // A pulse gives way to a turning point, which would otherwise be told twice in one breath.
-  const wantsPulse = trading && found.length === 0 && isPulseDue(rundown.lastSummary, overview);
+  const isOverdue = now - (rundown.lastSummary?.now ?? now) >= LONGEST_SILENCE;
+  const isClear = isOverdue || now - Math.max(...Object.values(turns.toldAt)) >= PULSE_AFTER_A_TURN;
+  const wantsPulse = trading && isClear && isPulseDue(rundown.lastSummary, overview);
   const topic = setPieceDue(rundown, now)?.topic ?? (wantsPulse ? 'pulse' : undefined);
   if (!topic) return { rundown: { ...rundown, turns }, bulletins: found };
   return {
     rundown: { given: [...rundown.given, topic], lastSummary: overview, turns },
-    bulletins: [...found, { topic }],
+    bulletins: [...found, { topic }, ...reviewAfter(topic, breadth)],
   };
 }

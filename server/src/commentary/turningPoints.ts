@@ -10,8 +10,9 @@ const LEAST_ROUND_FIGURE = 1e8;
 const LARGEST_STEP = 5e11;
 /** Beyond this, turnover grew because more stocks are counted and not because more was traded. */
 const MOST_NEW_STOCKS = 0.02;
-/** How long each kind rests after it was told. */
-const RESTS = { turn: 5 * MINUTE, leader: 10 * MINUTE, turnover: 10 * MINUTE };
+/** How long an index, and each other kind of turning point, rests after it was told. */
+const INDEX_REST = 5 * MINUTE;
+const TOPIC_REST = 10 * MINUTE;
 
 export type Turn =
   | { topic: 'turn'; indexes: IndexLevel[] }
@@ -23,7 +24,8 @@ export interface Turns {
   signs: Partial<Record<StockKey, number>>;
   leader?: string;
   turnover?: { passed: number; stocks: number };
-  toldAt: Partial<Record<Turn['topic'], number>>;
+  /** By index, or by topic. */
+  toldAt: Record<string, number>;
 }
 
 export const NO_TURNS: Turns = { signs: {}, toldAt: {} };
@@ -55,19 +57,23 @@ function challengerTo(leader: string, { sectors }: Breadth): SectorMove | undefi
 export function turningPoints(before: Turns, { now, indexes, breadth }: Overview) {
   const turns: Turns = { ...before, signs: { ...before.signs }, toldAt: { ...before.toldAt } };
   const found: Turn[] = [];
+  const isRested = (subject: string, rest: number) =>
+    now - (before.toldAt[subject] ?? -Infinity) >= rest;
   const tell = (turn: Turn): boolean => {
-    if (now - (before.toldAt[turn.topic] ?? -Infinity) < RESTS[turn.topic]) return false;
+    if (!isRested(turn.topic, TOPIC_REST)) return false;
     turns.toldAt[turn.topic] = now;
     found.push(turn);
     return true;
   };
 
-  const turned = indexes.filter((index) => signOf(index) * (before.signs[index.key] ?? 0) < 0);
-  const isTold = turned.length > 0 && tell({ topic: 'turn', indexes: turned });
+  const turned = indexes.filter(
+    (index) =>
+      signOf(index) * (before.signs[index.key] ?? 0) < 0 && isRested(index.key, INDEX_REST),
+  );
+  if (turned.length > 0) found.push({ topic: 'turn', indexes: turned });
   for (const index of indexes) {
-    if (!before.signs[index.key] || (isTold && turned.includes(index))) {
-      turns.signs[index.key] = signOf(index);
-    }
+    if (turned.includes(index)) turns.toldAt[index.key] = now;
+    if (turned.includes(index) || !before.signs[index.key]) turns.signs[index.key] = signOf(index);
   }
   if (!breadth) return { turns, found };
 

@@ -1,4 +1,4 @@
-const WITHOUT_ZONE = /\d:\d\d(?::\d\d(?:\.\d+)?)?$/;
+const WITHOUT_ZONE = / \d\d?:\d\d(?::\d\d(?:\.\d+)?)?$/;
 const ISO_LIKE = /^(\d{4})[-/](\d\d)[-/](\d\d)[T ]/;
 
 /**
