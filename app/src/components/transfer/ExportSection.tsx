@@ -1,0 +1,54 @@
+import { exportWatchlist } from '@stock-voice-alert/core/transfer';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useToast } from '../../context';
+import { selectWatchlist } from '../../features/watchlist/watchlistSlice';
+import { useStrings } from '../../i18n';
+import { saveCsv } from '../../lib/textFiles';
+import { useAppSelector } from '../../store/hooks';
+import { Row, RowGroup, Section } from '../design';
+
+/** Without it, Excel reads UTF-8 as the system's own encoding. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+export function ExportSection() {
+  const t = useStrings('transfer');
+  const common = useStrings('common');
+  const toast = useToast();
+  const items = useAppSelector(selectWatchlist);
+  if (items.length === 0) return null;
+  const sayFailed = () => toast({ message: common('actionFailed'), tone: 'caution' });
+
+  async function save() {
+    // A phone refuses to write over an earlier export of the same name.
+    const name = `watchlist-${new Date().toISOString().slice(0, 19).replace(/\D/g, '')}.csv`;
+    if (await saveCsv(name, BYTE_ORDER_MARK + exportWatchlist(items))) {
+      toast({ message: t('saved', { name }) });
+    }
+  }
+
+  async function copy() {
+    if (await setStringAsync(exportWatchlist(items))) toast({ message: t('copied') });
+    else sayFailed();
+  }
+
+  return (
+    <Section title={t('export')} note={t('exportNote', { count: items.length })}>
+      <RowGroup>
+        <Row
+          icon={FileDown}
+          title={t('saveFile')}
+          chevron={false}
+          onPress={() => void save().catch(sayFailed)}
+        />
+        <Row
+          icon={Copy}
+          title={t('copy')}
+          chevron={false}
+          onPress={() => void copy().catch(sayFailed)}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

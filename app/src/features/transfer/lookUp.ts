@@ -1,0 +1,29 @@
+import { stockSchema, type Stock } from '@stock-voice-alert/core/model';
+import {
+  matchMentions,
+  queriesFor,
+  type ImportPreview,
+  type Mention,
+} from '@stock-voice-alert/core/transfer';
+import { z } from 'zod';
+import { getChecked } from '../../lib/api';
+
+/** A browser opens six connections to a server, and a playing listener holds three of them. */
+const AT_ONCE = 3;
+const stocksSchema = z.array(stockSchema);
+
+/** Rejects if any search fails, since a stock would otherwise be shown as not recognised. */
+export async function lookUp(
+  mentions: readonly Mention[],
+  signal?: AbortSignal,
+): Promise<ImportPreview> {
+  const results = new Map<string, Stock[]>();
+  const left = queriesFor(mentions);
+  async function work() {
+    for (let q = left.shift(); q !== undefined; q = left.shift()) {
+      results.set(q, await getChecked('/search', stocksSchema, { params: { q }, signal }));
+    }
+  }
+  await Promise.all(Array.from({ length: AT_ONCE }, work));
+  return matchMentions(mentions, results);
+}

@@ -1,0 +1,89 @@
+import Papa from 'papaparse';
+import { parseMarket } from '../market';
+import { MAX_NICKNAME_LENGTH } from '../model';
+import { codeIn, isGarbled, type Mention } from './mention';
+
+const HEADERS = {
+  code: /^((证券|證券|股票)?代[码碼]|(ts|stock)?code|symbol|ticker)$/,
+  name: /^((证券|證券|股票)?(名[称稱]|[简簡][称稱])|(stock)?name)$/,
+  nickname: /^([昵暱][称稱]|nickname)$/,
+  market: /^(市[场場]|交易所|market|exchange)$/,
+};
+type Layout = Record<keyof typeof HEADERS, number> & { delimiter: string; line: number };
+
+const DELIMITERS = ['\t', ',', ';', '|'];
+const LINES_BEFORE_HEADER = 30;
+
+// Line by line, so that one stray quotation mark cannot swallow the rest.
+const cellsOf = (line: string, delimiter: string) =>
+  (Papa.parse<string[]>(line, { delimiter }).data[0] ?? []).map((cell) => cell.trim());
+
+/** Undoes what spreadsheets do to a code: `="002594"`, `'002594`, `2594` and `2,594.0`. */
+function codeInCell(cell: string) {
+  const text = cell
+    .normalize('NFKC')
+    .replace(/^=?"|"$|^'|\.0$/g, '')
+    .replace(/^(\d{1,3})[,. ](\d{3})$/, '$1$2');
+  return codeIn(/^[1-9]\d{0,3}$/.test(text) ? text.padStart(6, '0') : text);
+}
+
+function layoutIn(lines: readonly string[], line: number, delimiter: string): Layout | undefined {
+  const header = lines[line] ?? '';
+  const names = cellsOf(header, delimiter).map((cell) =>
+    cell
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[\s_"]/g, ''),
+  );
+  const find = (pattern: RegExp) => names.findIndex((name) => pattern.test(name));
+  const [name, nickname, market] = [
+    find(HEADERS.name),
+    find(HEADERS.nickname),
+    find(HEADERS.market),
+  ];
+  let code = find(HEADERS.code);
+  const isAlone = names.length === 1 && delimiter === DELIMITERS[0];
+  if (code < 0 && isGarbled(header) && names.length > 1 && !/\d{6}/.test(header)) {
+    // The header is in another encoding, so the first column of codes stands in for its name.
+    const rows = lines
+      .slice(line + 1)
+      .filter((row) => /\d/.test(row))
+      .map((row) => cellsOf(row, delimiter));
+    code = names.findIndex(
+      (_, at) =>
+        rows.every((row) => codeInCell(row[at] ?? '')) &&
+        rows.some((row, index) => row[at] !== String(index + 1)),
+    );
+  }
+  const isHeader = (code >= 0 || name >= 0) && (names.length > 1 || isAlone) && !names.some(codeIn);
+  return isHeader ? { code, name, nickname, market, delimiter, line } : undefined;
+}
+
+/** The export puts an apostrophe before text that a spreadsheet would run or convert. */
+const unguarded = (cell = '') => (isGarbled(cell) ? '' : cell.replace(/^'/, ''));
+
+/** The rows of a list with a header, or undefined where there is none. */
+export function mentionsInTable(lines: readonly string[]): Mention[] | undefined {
+  const layout = lines
+    .slice(0, LINES_BEFORE_HEADER)
+    .flatMap((_, line) => DELIMITERS.map((delimiter) => layoutIn(lines, line, delimiter)))
+    .find(Boolean);
+  if (!layout) return undefined;
+  return lines.flatMap((text, line): Mention[] => {
+    if (line <= layout.line || !/[\p{L}\p{N}\uFFFD]/u.test(text)) return [];
+    const cells = cellsOf(text, layout.delimiter);
+    const written = cells[layout.code] ?? '';
+    const code = codeInCell(written);
+    const market = code?.bare ? parseMarket(cells[layout.market] ?? '') : undefined;
+    const name = unguarded(cells[layout.name]) || undefined;
+    return [
+      {
+        text: [written, name].filter(Boolean).join(' ') || text.trim(),
+        line,
+        ...(market && code?.id ? { id: { ...code.id, market } } : code),
+        name,
+        nickname: unguarded(cells[layout.nickname]).slice(0, MAX_NICKNAME_LENGTH) || undefined,
+      },
+    ];
+  });
+}

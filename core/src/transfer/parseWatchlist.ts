@@ -1,0 +1,23 @@
+import { mentionsInText } from './freeText';
+import { mentionsInTable } from './listTable';
+import type { Mention } from './mention';
+
+/** In characters: an export of a hundred stocks with every column is a twentieth of this. */
+export const MAX_LIST_LENGTH = 1_000_000;
+export const MAX_LIST_ENTRIES = 1000;
+const MAX_LINES = 5 * MAX_LIST_ENTRIES;
+
+export type ListRefusal = 'tooLong' | 'notText';
+
+/** Finds the stocks that a pasted or exported list mentions, in its order. */
+export function parseWatchlist(text: string): Mention[] | ListRefusal {
+  if (text.length > MAX_LIST_LENGTH) return 'tooLong';
+  if (text.includes('\0')) return 'notText';
+  const lines = text
+    .replace(/[\uFEFF\u200B-\u200F\u2060]/g, '')
+    .split(/[\r\n]+/)
+    .filter((line) => line.trim() !== '');
+  if (lines.length > MAX_LINES) return 'tooLong';
+  const mentions = mentionsInTable(lines) ?? mentionsInText(lines);
+  return mentions.length > MAX_LIST_ENTRIES ? 'tooLong' : mentions;
+}

@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { keyOf } from '../market';
+import { exportWatchlist, MAX_LIST_LENGTH, parseWatchlist } from '.';
+import { importOf, STOCKS } from './transfer.testkit';
+
+const keysOf = (text: string) => {
+  const { stocks, misses } = importOf(text);
+  return [...stocks.map(keyOf), ...misses.map(({ text, reason }) => `${reason} ${text}`)];
+};
+const fromGbk = (hex: string) => new TextDecoder().decode(Buffer.from(hex, 'hex'));
+const [CODE, NAME, BANK] = ['b4fac2eb', 'c3fbb3c6', 'd2f8d0d0'].map(fromGbk);
+
+describe('pasted text', () => {
+  it.each([
+    [
+      '６００５１９；sh.600000、000002.SZ|SZSE.002594 000001.XSHG',
+      'SH600519 SH600000 SZ000002 SZ002594 SH000001',
+    ],
+    ['sh600000sz000001', 'SH600000 SZ000001'],
+    ['$浦发银行(SH600000)$ 000002万科A', 'SH600000 SZ000002'],
+    ['五 粮 液 平安银行\n万  科Ａ', 'SZ000858 SZ000001 SZ000002'],
+    ['茅台，平安銀行，国华，ST国华', 'SH600519 SZ000001 SZ000004'],
+    ['上证指数 000001\n平安银行 000001', 'SH000001 SZ000001'],
+    ['1. 600000\n2、贵州茅台\n3 000002\n4.300750', 'SH600000 SH600519 SZ000002 SZ300750'],
+    [
+      '600000 浦发银行 12.34 +2.15% 600519 1.2亿\n000002 万科A 3.97 -1.24% 300750',
+      'SH600000 SZ000002',
+    ],
+    ['600000 浦发银行 12.34，000002 万科A 3.97', 'SH600000 SZ000002'],
+    ['\r\n1999999\r\n0000001\r\n2920002\r\n', 'SH000001 SZ000001 BJ920002'],
+  ])('reads %j', (text, keys) => expect(keysOf(text).join(' ')).toBe(keys));
+
+  it('says why each of the rest was not taken', () => {
+    expect(keysOf('600000 123 银行 688999 hello 00700 13800138000')).toEqual([
+      'SH600000',
+      'unrecognised 123',
+      'ambiguous 银行',
+      'unlisted 688999',
+      'unrecognised hello',
+      'unrecognised 00700',
+      'unrecognised 13800138000',
+    ]);
+  });
+});
+
+describe('tables', () => {
+  it.each([
+    [
+      '自选\n\n序号,名称,代码,成交量\n1,"平安,银行",1,600519\n,,,\n2,比亚迪,="002594",5',
+      'SZ000001 SZ002594',
+    ],
+    ['Code\n2\n858.0\n600000', 'SZ000002 SZ000858 SH600000'],
+    ['代码;名称\n000001;上证指数', 'SH000001'],
+    ['symbol\texchange\n000001\tSSE', 'SH000001'],
+    ['名称,现价\n贵州茅台,1500', 'SH600519'],
+    [`${NAME}\t${CODE}\n${BANK}\tSZ000001\n${BANK}\t600000`, 'SZ000001 SH600000'],
+    [`${NAME},${CODE},${NAME}\n1,2,${BANK}\n2,600000,${BANK}`, 'SZ000002 SH600000'],
+  ])('reads %j', (text, keys) => expect(keysOf(text).join(' ')).toBe(keys));
+
+  it('reports a row that names no stock', () => {
+    expect(keysOf('代码,名称\n600000,浦发银行\n00700,腾讯控股')).toEqual([
+      'SH600000',
+      'unrecognised 00700 腾讯控股',
+    ]);
+  });
+});
+
+describe('export', () => {
+  it('keeps formulas and numbers as text', () => {
+    const items = ['=1+1', '@a', '007'].map((nickname) => ({ ...STOCKS[0], nickname }));
+    expect(exportWatchlist(items).split('\r\n').slice(1)).toEqual([
+      `SH600000,浦发银行,"'=1+1"`,
+      `SH600000,浦发银行,"'@a"`,
+      `SH600000,浦发银行,"'007"`,
+    ]);
+  });
+
+  it('imports back whole', () => {
+    const nickname = fc
+      .string({ unit: fc.constantFrom(...`='",;\t|+-@ 1２a茅台代码`), maxLength: 12 })
+      .map((text) => text.trim() || undefined);
+    const lists = fc.tuple(
+      fc.shuffledSubarray(STOCKS),
+      fc.array(nickname, { minLength: STOCKS.length }),
+    );
+    fc.assert(
+      fc.property(lists, ([stocks, nicknames]) => {
+        const items = stocks.map((stock, at) => ({ ...stock, nickname: nicknames[at] }));
+        expect(importOf(`\uFEFF${exportWatchlist(items)}`)).toEqual({ stocks: items, misses: [] });
+      }),
+      { seed: 9 },
+    );
+  });
+});
+
+it('refuses what is too long or not text', () => {
+  expect(parseWatchlist('1'.repeat(MAX_LIST_LENGTH + 1))).toBe('tooLong');
+  expect(parseWatchlist('600000,'.repeat(1001))).toBe('tooLong');
+  expect(parseWatchlist('PK\x03\x04\0\0')).toBe('notText');
+});
