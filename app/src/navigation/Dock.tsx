@@ -7,12 +7,13 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { use } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon, Tap, Text } from '../components/design';
 import { PlayButton } from '../components/player/PlayButton';
 import { SpeakingStrip } from '../components/player/SpeakingStrip';
 import { useStrings } from '../i18n';
-import { HAIRLINE, makeStyles, radius, shadow, space } from '../theme';
+import { HAIRLINE, makeStyles, radius, shadow, space, useColors } from '../theme';
 import type { TabRoutes } from './routes';
 
 const TABS = {
@@ -26,6 +27,24 @@ const BAR_HEIGHT = 64;
 const PLAY_SLOT = 68;
 const PLAY_RISES = 12;
 
+/** Lets a list fade out behind the dock, where scraps of rows would show between its parts. */
+function Fade() {
+  const { page } = useColors();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, { top: -space.md, pointerEvents: 'none' }]}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="dock-fade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={page} stopOpacity={0} />
+            <Stop offset="0.4" stopColor={page} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#dock-fade)" />
+      </Svg>
+    </View>
+  );
+}
+
 /** The floating tab bar, with Play/Stop in its centre and what is being spoken above it. */
 export function Dock({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -37,6 +56,7 @@ export function Dock({ state, navigation, insets }: BottomTabBarProps) {
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.dock, { paddingBottom: Math.max(insets.bottom, 12) }]}
     >
+      <Fade />
       <View style={styles.column}>
         <SpeakingStrip />
         <View style={styles.stage}>

@@ -9,7 +9,7 @@ export type TabRoutes = Record<'Watchlist' | 'News' | 'Picks' | 'Log', undefined
 
 export type Routes = {
   Welcome: undefined;
-  SignIn: undefined;
+  SignIn: { entrance: 'signIn' | 'signUp' } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Account: undefined;
   Search: undefined;

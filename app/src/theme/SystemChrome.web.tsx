@@ -12,7 +12,7 @@ export function SystemChrome({ language }: SystemChromeProps) {
   return (
     <style>{`
       html { color-scheme: ${scheme}; background: ${page}; }
-      :focus-visible { outline: 2px solid ${brand}; outline-offset: -2px; }
+      :focus-visible:not(textarea, input:not([type=range])) { outline: 2px solid ${brand}; outline-offset: -2px; }
       [data-swipe], [data-swipe] * { touch-action: pan-y !important; }
     `}</style>
   );

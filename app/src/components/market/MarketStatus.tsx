@@ -22,8 +22,8 @@ export function MarketStatus({ keys }: { keys: readonly StockKey[] }) {
   const backgroundColor = phase && isSession(phase) ? colors.brand : colors.outline;
   return (
     <Inline spread wrap gap="xs">
-      <Inline accessible wrap gap="xs" style={{ flexShrink: 1 }}>
-        <View style={{ width: 6, height: 6, borderRadius: 3, marginRight: 2, backgroundColor }} />
+      <Inline accessible wrap style={{ flexShrink: 1, columnGap: 6, rowGap: 0 }}>
+        <View style={{ width: 6, height: 6, borderRadius: 3, backgroundColor }} />
         <Text variant="caption">{t(phase ?? (link === 'offline' ? link : 'connecting'))}</Text>
         {newest > 0 && (
           <Text variant="caption" tone="quiet" style={{ fontVariant: ['tabular-nums'] }}>

@@ -1,22 +1,33 @@
 import { changeOf, isIndex, limitsOf } from '@stock-voice-alert/core/market';
 import { READOUT_LABELS, type StockKey } from '@stock-voice-alert/core/model';
-import { bigNumber, lots, type Phrase } from '@stock-voice-alert/core/phrasing';
+import { bigNumber, figure } from '@stock-voice-alert/core/phrasing';
 import { useLabel, useScript, useStrings } from '../../i18n';
 import { Card, Metric, MetricGrid, Section } from '../design';
 import { fixed, percentText, priceText, UNKNOWN } from '../market/figures';
 import { useQuoteLook } from '../market/useQuoteLook';
 
+const SHARES_IN_A_LOT = 100;
+const LOTS = { zh: '手', en: ' lots' };
 const FLOWS = ['mainNetFlow', 'xlNet', 'lNet', 'mNet', 'sNet'] as const;
 
-/** Words a large figure. English scales shrink to a letter, to fit a third of a phone. */
+const ENGLISH_SCALES = [
+  [1e12, 'T'],
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'K'],
+] as const;
+
+/** A large count, short enough for a third of a phone: 6.23亿 or 623M. */
 function useLargeFigure() {
   const label = useLabel();
-  return (value: number | undefined, word: (value: number) => Phrase) => {
+  return (value: number | undefined, unit = { zh: '', en: '' }) => {
     if (value === undefined) return UNKNOWN;
-    const { zh, en } = word(value);
+    const whole = Math.round(value);
+    const short = Number(whole.toPrecision(3));
+    const [size, letter] = ENGLISH_SCALES.find(([from]) => Math.abs(short) >= from) ?? [1, ''];
     return label({
-      zh,
-      en: en.replace(/ ([mbt])\w+llion/, (_, scale: string) => scale.toUpperCase()),
+      zh: bigNumber(whole).zh + unit.zh,
+      en: figure(short / size) + letter + unit.en,
     });
   };
 }
@@ -45,36 +56,37 @@ export function QuoteFields({ stockKey }: { stockKey: StockKey }) {
       tone={toneOf(changeOf({ price, prevClose: quote.prevClose })?.change)}
     />
   );
-  const inLots = (field: 'volume' | 'outerVol' | 'innerVol') =>
-    plain(
-      label(READOUT_LABELS[field]),
-      large(quote[field], (shares) => lots(Math.round(shares / 100) * 100)),
-    );
+  const inLots = (field: 'volume' | 'outerVol' | 'innerVol') => {
+    const shares = quote[field];
+    return plain(label(READOUT_LABELS[field]), large(shares && shares / SHARES_IN_A_LOT, LOTS));
+  };
   const { turnoverRate } = quote;
   return (
-    <Card>
-      <MetricGrid>
-        {traded(t('open'), quote.open)}
-        {traded(label(READOUT_LABELS.high), quote.high)}
-        {traded(label(READOUT_LABELS.low), quote.low)}
-        {plain(t('prevClose'), priceText(quote, quote.prevClose))}
-        {inLots('volume')}
-        {plain(label(READOUT_LABELS.amount), large(quote.amount, bigNumber))}
-        {!isIndex(quote) && [
-          plain(
-            label(READOUT_LABELS.turnoverRate),
-            turnoverRate === undefined ? UNKNOWN : `${fixed(turnoverRate)}%`,
-          ),
-          plain(label(READOUT_LABELS.volumeRatio), fixed(quote.volumeRatio)),
-          plain(label(READOUT_LABELS.orderRatio), percentText(quote.orderRatio)),
-          inLots('outerVol'),
-          inLots('innerVol'),
-          plain(t('sector'), quote.sector ? script(quote.sector) : UNKNOWN),
-          plain(t('limitUp'), priceText(quote, sure?.up)),
-          plain(t('limitDown'), priceText(quote, sure?.down)),
-        ]}
-      </MetricGrid>
-    </Card>
+    <Section title={t('quote')}>
+      <Card>
+        <MetricGrid>
+          {traded(t('open'), quote.open)}
+          {traded(label(READOUT_LABELS.high), quote.high)}
+          {traded(label(READOUT_LABELS.low), quote.low)}
+          {plain(t('prevClose'), priceText(quote, quote.prevClose))}
+          {inLots('volume')}
+          {plain(label(READOUT_LABELS.amount), large(quote.amount))}
+          {!isIndex(quote) && [
+            plain(
+              label(READOUT_LABELS.turnoverRate),
+              turnoverRate === undefined ? UNKNOWN : `${fixed(turnoverRate)}%`,
+            ),
+            plain(label(READOUT_LABELS.volumeRatio), fixed(quote.volumeRatio)),
+            plain(label(READOUT_LABELS.orderRatio), percentText(quote.orderRatio)),
+            inLots('outerVol'),
+            inLots('innerVol'),
+            plain(t('limitUp'), priceText(quote, sure?.up)),
+            plain(t('limitDown'), priceText(quote, sure?.down)),
+          ]}
+          {!!quote.sector && plain(t('sector'), script(quote.sector))}
+        </MetricGrid>
+      </Card>
+    </Section>
   );
 }
 
@@ -89,7 +101,7 @@ export function MoneyFlows({ stockKey }: { stockKey: StockKey }) {
         <MetricGrid>
           {FLOWS.map((field) => {
             const net = quote[field];
-            const value = (net && net > 0 ? '+' : '') + large(net && Math.round(net), bigNumber);
+            const value = (net && net > 0 ? '+' : '') + large(net);
             return <Metric key={field} label={t(field)} value={value} tone={toneOf(net)} />;
           })}
         </MetricGrid>

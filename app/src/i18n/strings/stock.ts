@@ -6,6 +6,7 @@ export const stock = {
   addAlert: { zh: '添加预警', en: 'Add alert' },
   addToWatchlist: { zh: '加入自选', en: 'Add to watchlist' },
   alerts: { zh: '预警', en: 'Alerts' },
+  quote: { zh: '行情', en: 'Quote' },
   sector: { zh: '板块', en: 'Sector' },
   flows: { zh: '资金流向', en: 'Money flow' },
   flowsNote: {
@@ -45,8 +46,8 @@ export const stock = {
     zh: '今天之前几个交易日的最高价和最低价，以及现价到那里的距离。',
     en: 'The highest and lowest prices of the days before today, and how far the price is from each.',
   },
-  above: { zh: '已突破', en: 'Above it' },
-  below: { zh: '已跌破', en: 'Below it' },
+  above: { zh: '已突破', en: 'Above' },
+  below: { zh: '已跌破', en: 'Below' },
   tooFewBars: { zh: '日线不足', en: 'Too few days' },
   indicators: { zh: '技术指标', en: 'Indicators' },
   nickname: { zh: '播报昵称', en: 'Spoken nickname' },

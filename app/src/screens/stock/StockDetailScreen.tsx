@@ -63,8 +63,8 @@ export function StockDetailScreen({ route, navigation }: RouteProps<'StockDetail
       footer={item ? watchedActions : addAction}
     >
       <Hero stockKey={key} />
-      <QuoteFields stockKey={key} />
       <HistoryChart stockKey={key} />
+      <QuoteFields stockKey={key} />
       {item && (
         <Section title={t('alerts')}>
           <StockAlerts stockKey={key} />

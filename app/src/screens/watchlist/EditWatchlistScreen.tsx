@@ -28,9 +28,7 @@ export function EditWatchlistScreen() {
           onPress={() => navigation.navigate('ImportWatchlist')}
         />
       }
-      actions={
-        <Button small variant="secondary" label={common('done')} onPress={navigation.goBack} />
-      }
+      actions={<Button small variant="plain" label={common('done')} onPress={navigation.goBack} />}
     >
       <Text variant="hint" tone="quiet">
         {t(items.length > 0 ? 'editHint' : 'empty')}

@@ -1,0 +1,69 @@
+import { expect, it } from '@jest/globals';
+import type { ListenerView } from '@stock-voice-alert/core/listening';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { renderScreen } from '../../navigation/render.testkit';
+import { CLOCK, online, PUFA, watching } from '../market/market.testkit';
+import { NoticeToasts } from './NoticeToasts';
+import { PlayButton } from './PlayButton';
+import { SpeakingStrip } from './SpeakingStrip';
+import { StorageBanner } from './StatusBanners';
+
+const Player = () => (
+  <>
+    <SpeakingStrip />
+    <PlayButton />
+    <NoticeToasts />
+  </>
+);
+const show = (view: Partial<ListenerView>) =>
+  renderScreen(Player, { state: { watchlist: watching(PUFA), listening: online(view) } });
+const press = (name: string) => userEvent.press(screen.getByRole('button', { name }));
+
+it('shows only Play while stopped', async () => {
+  const { listener } = await show({});
+  expect(screen.getAllByRole('button')).toHaveLength(1);
+  await press('Play');
+  expect(listener.play).toHaveBeenCalledWith(undefined);
+});
+
+it('shows the sentence, with repeat, next, mute and Stop', async () => {
+  const sentence = { source: 'readout', text: '浦发银行，12.34元' } as const;
+  const { listener } = await show({ playing: true, sentence });
+  expect(screen.getByText(sentence.text)).toBeOnTheScreen();
+  for (const name of ['Repeat', 'Next', 'Mute', 'Stop']) await press(name);
+  for (const command of [listener.repeat, listener.skip, listener.stop]) {
+    expect(command).toHaveBeenCalledTimes(1);
+  }
+  expect(listener.setMuted).toHaveBeenCalledWith(true);
+});
+
+it.each([
+  ['Muted', { muted: true }],
+  ['Quiet hours', { quiet: true }],
+  ['Paused', { playing: true, paused: true }],
+  ['Waiting to reconnect', { playing: true, link: 'offline' }],
+  ['Waiting for prices', { playing: true, feedStale: true }],
+  ['Starts at 13:00', { playing: true, clock: { ...CLOCK, phase: 'lunch' } }],
+  ['浦发银行 only', { playing: true, only: 'SH600000' }],
+])('explains a silence: %s', async (words, view) => {
+  await show(view);
+  expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+it('resumes the same single stock after a pause', async () => {
+  const { listener } = await show({ playing: true, paused: true, only: 'SH600000' });
+  await press('Play');
+  expect(listener.play).toHaveBeenCalledWith('SH600000');
+});
+
+it('offers the sound check when nothing can be heard', async () => {
+  const { notify, route } = await show({});
+  await act(async () => notify({ kind: 'deviceVoiceFailed' }));
+  await press('Sound check');
+  expect(route()?.name).toBe('SoundCheck');
+});
+
+it('says when changes are not being saved', async () => {
+  await renderScreen(StorageBanner, { state: { storage: { trouble: 'unsaved', generation: 0 } } });
+  expect(screen.getByText('Changes could not be saved')).toBeOnTheScreen();
+});
