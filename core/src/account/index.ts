@@ -1,2 +1,4 @@
 export * from './credentials';
+export * from './finding';
+export * from './overview';
 export * from './push';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { localMinuteIn } from '../calendar';
-import { idSchema, instantSchema, languageSchema, logEntrySchema } from '../model';
+import { languageSchema } from '../model';
 
 function isTimeZone(name: string): boolean {
   try {
@@ -25,18 +25,3 @@ export const pushRouteSchema = z.object({
   subscribeUrl: z.url({ protocol: /^https?$/ }).optional(),
 });
 export type PushRoute = z.infer<typeof pushRouteSchema>;
-
-/** The body of `POST /triggers`: triggers that this device has told its user about. */
-export const triggerReportSchema = z
-  .array(z.object({ id: z.string().regex(/^\P{C}{1,200}$/u) }))
-  .max(500);
-
-/** A row of `GET /triggers`: what the server saw happen, as a row for the Event Log. */
-export const servedTriggerSchema = z.object({
-  entry: logEntrySchema,
-  /** The alert's `lastTriggeredAt`. Left out when the alert only needs review. */
-  fired: z.object({ alertId: idSchema, at: instantSchema }).optional(),
-  /** A device reported it, or a push left for this device: it is not to be spoken. */
-  told: z.boolean(),
-});
-export type ServedTrigger = z.infer<typeof servedTriggerSchema>;

@@ -3,7 +3,7 @@ import { levelOf, MAX_ALERTS, type Alert } from '../model';
 import { mergeField, mergeRecords, partOf, type Copies, type Merged } from './threeWay';
 
 /** What an alert watches for. Its parts make no sense apart, so they merge as one. */
-export const conditionOf = (alert: Alert): string =>
+export const subjectOf = (alert: Alert): string =>
   `${keyOf(alert)} ${alert.type} ${levelOf(alert)}`;
 
 const firedAt = ({ lastTriggeredAt }: Alert) => (lastTriggeredAt ? Date.parse(lastTriggeredAt) : 0);
@@ -21,9 +21,13 @@ function mergeState({ base, local, remote }: Copies<Alert>): Alert['state'] {
 }
 
 function mergeAlert(copies: Copies<Alert>): Alert {
-  const { local, remote } = copies;
-  const conditions = partOf(copies, conditionOf);
-  const { lastTriggeredAt } = firedAt(local) > firedAt(remote) ? local : remote;
+  const { base, local, remote } = copies;
+  const conditions = partOf(copies, subjectOf);
+  const firedOnBoth = firedAt(local) !== firedAt(base) && firedAt(remote) !== firedAt(base);
+  const lastTriggeredAt =
+    firedOnBoth && firedAt(remote) >= firedAt(local)
+      ? remote.lastTriggeredAt
+      : mergeField(copies, 'lastTriggeredAt');
   const repeat = mergeField(copies, 'repeat');
   // What happened to the old level says nothing about the new one.
   const merged =
@@ -46,7 +50,7 @@ export const mergeAlerts = (copies: Copies<Alert[]>): Merged<Alert[]> =>
     identityOf: (alert) => alert.id,
     mergeOne: mergeAlert,
     areTwins: (added, kept) =>
-      conditionOf(added) === conditionOf(kept) &&
+      subjectOf(added) === subjectOf(kept) &&
       added.repeat === kept.repeat &&
       (added.madeOn ?? kept.madeOn) === kept.madeOn,
     joinTwins: (added, kept) =>

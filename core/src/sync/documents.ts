@@ -9,7 +9,7 @@ import {
   type WatchItem,
 } from '../model';
 import { mergeAlerts } from './alerts';
-import { mergeSettings } from './settings';
+import { joinSettings, mergeSettings } from './settings';
 import type { Copies, Merged } from './threeWay';
 import { mergeWatchlists } from './watchlist';
 
@@ -27,6 +27,8 @@ interface DocumentRules<T> {
   /** What a new account holds, and the base of a device's first sync. */
   blank: T;
   merge(copies: Copies<T>): Merged<T>;
+  /** Takes the place of `merge` at a device's first sync. */
+  join?(local: T, remote: T): Merged<T>;
 }
 
 export const DOCUMENTS: { [Kind in DocumentKind]: DocumentRules<Documents[Kind]> } = {
@@ -36,6 +38,7 @@ export const DOCUMENTS: { [Kind in DocumentKind]: DocumentRules<Documents[Kind]>
     schema: settingsSchema,
     blank: DEFAULT_SETTINGS,
     merge: (copies) => ({ value: mergeSettings(copies), leftOut: [] }),
+    join: (local, remote) => ({ value: joinSettings(local, remote), leftOut: [] }),
   },
 };
 

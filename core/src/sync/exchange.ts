@@ -38,17 +38,21 @@ export async function exchange<Kind extends DocumentKind>(
   local: Local<Documents[Kind]>,
   remote: Remote<Documents[Kind]>,
 ): Promise<void> {
-  const { blank, merge } = DOCUMENTS[kind];
+  const { blank, merge, join } = DOCUMENTS[kind];
 
-  function absorb(base: Documents[Kind], served: Documents[Kind]) {
-    const merged = merge({ base, local: local.read().value, remote: served });
+  function absorb(base: Documents[Kind] | undefined, served: Documents[Kind]) {
+    const own = local.read().value;
+    const merged =
+      !base && join
+        ? join(own, served)
+        : merge({ base: base ?? blank, local: own, remote: served });
     local.write({ base: served }, merged);
     return merged.value;
   }
 
   for (let round = 0; round < MAX_ROUNDS; round += 1) {
     const { value: served, etag, lastWriteId } = await remote.get();
-    const { base, unanswered } = local.read().ledger ?? { base: blank };
+    const { base, unanswered } = local.read().ledger ?? {};
     const value = absorb(
       unanswered && unanswered.id === lastWriteId ? unanswered.value : base,
       served,

@@ -1,4 +1,4 @@
-export { conditionOf } from './alerts';
+export { subjectOf } from './alerts';
 export * from './documents';
 export * from './exchange';
 export { isSame, type Merged } from './threeWay';

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_SETTINGS, eventTypesOf } from '../model';
 import { mergeAlerts } from './alerts';
-import { mergeSettings } from './settings';
+import { joinSettings, mergeSettings } from './settings';
 import { alertOn, listOf, watched } from './sync.testkit';
 import { mergeWatchlists } from './watchlist';
 
@@ -155,6 +155,19 @@ describe('merging settings', () => {
       remote: quiet('12:00', '13:00'),
     });
     expect(merged).toEqual(quiet('13:30', '14:00'));
+  });
+
+  it("lets the account's choices beat a guest's at sign-in", () => {
+    const guest = edited(({ broadcast }) =>
+      Object.assign(broadcast, { voiceId: 'device', speed: 2, intervalSec: 10 }),
+    );
+    const account = edited(({ broadcast }) => (broadcast.intervalSec = 60));
+    expect(joinSettings(guest, DEFAULT_SETTINGS)).toEqual(guest);
+    expect(joinSettings(guest, account).broadcast).toMatchObject({
+      voiceId: 'mandarin',
+      speed: 2,
+      intervalSec: 60,
+    });
   });
 
   it('never leaves a read-out with no items', () => {

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_SETTINGS,
   eventTypesOf,
   HIGH_LOW_WINDOWS,
   settingsSchema,
@@ -85,4 +86,13 @@ export function mergeSettings(copies: Copies<Settings>): Settings {
     channels: section('channels', channels, mergeChannels),
     news: section('news', news, mergeNews),
   };
+}
+
+/** A guest's settings fill what the account left at its default. The account's voice stays. */
+export function joinSettings(guest: Settings, account: Settings): Settings {
+  if (isSame(account, DEFAULT_SETTINGS)) return guest;
+  // A device picks its first voice by itself, so that one is not a choice of the guest's.
+  const { voiceId } = guest.broadcast;
+  const base = { ...DEFAULT_SETTINGS, broadcast: { ...DEFAULT_SETTINGS.broadcast, voiceId } };
+  return mergeSettings({ base, local: account, remote: guest });
 }

@@ -31,11 +31,11 @@ export const alertOn = (id, fields = {}) => ({
 
 /** A device that keeps one document in memory and syncs it with `remote`. */
 export function deviceWith(kind, remote, value = DOCUMENTS[kind].blank) {
-  let writes = 0;
   const device = {
     value,
     ledger: undefined,
     leftOut: [],
+    writes: 0,
     sync: () => exchange(kind, local, remote),
   };
   const local = {
@@ -46,7 +46,7 @@ export function deviceWith(kind, remote, value = DOCUMENTS[kind].blank) {
       device.leftOut.push(...(merged?.leftOut ?? []));
     },
     flush: async () => {},
-    newWriteId: () => `write-${(writes += 1)}`,
+    newWriteId: () => `write-${(device.writes += 1)}`,
   };
   return device;
 }
