@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+
+/** The database, or a transaction on it. */
+export type Database = PgDatabase<PgQueryResultHKT>;
+
+/** The right to judge alerts and send pushes, which one server holds at a time. */
+export interface Lease {
+  /** Aborts when the right is lost or given up. */
+  signal: AbortSignal;
+  release(): Promise<void>;
+}
+
+export interface Storage {
+  db: Database;
+  /** Undefined while another server holds it. The holder hears every `announceChange`. */
+  takeLease(onChange: (userId: string) => void): Promise<Lease | undefined>;
+  close(): Promise<void>;
+}
+
+export const CHANGES_CHANNEL = 'alerts_changed';
+
+/** Tells the judge, on whichever server it runs, once the transaction has committed. */
+export async function announceChange(db: Database, userId: string): Promise<void> {
+  await db.execute(sql`select pg_notify(${CHANGES_CHANNEL}, ${userId})`);
+}
