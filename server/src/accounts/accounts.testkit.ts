@@ -1,0 +1,105 @@
+import { WRITE_ID_HEADER } from '@stock-voice-alert/core/sync';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { afterAll, expect, onTestFinished } from 'vitest';
+import { tempFolder, testServer } from '../app.testkit';
+import { openEmbedded } from '../storage/embedded';
+import { accountsService } from './service';
+
+export { alertOn, deviceWith, listOf, watched } from '../../../core/src/sync/sync.testkit';
+
+export const PASSWORD = 'correct horse';
+export const PATIENTLY = { timeout: 30_000, interval: 50 };
+
+export const openFolder = (dataDir) =>
+  openEmbedded(join(dataDir, 'accounts'), (error) => expect.unreachable(error.message));
+
+let template;
+afterAll(() => template && rmSync(template, { recursive: true }));
+
+/** Making a database takes seconds, so each test gets a copy of one. */
+export async function folderWithDatabase() {
+  if (!template) {
+    template = mkdtempSync(join(tmpdir(), 'stock-voice-alert-'));
+    await (await openFolder(template)).close();
+  }
+  const folder = tempFolder();
+  cpSync(template, folder, { recursive: true });
+  return folder;
+}
+
+/** A signed-in device of one test server. */
+export function clientOf(server, token) {
+  const call = (method, url, payload?, headers = {}) =>
+    server.app.inject({
+      method,
+      url,
+      payload,
+      headers: { authorization: `Bearer ${token}`, ...headers },
+    });
+  return {
+    token,
+    call,
+    read: async (url) => (await call('GET', url)).json(),
+    async write(url, value) {
+      const reply = await call('PUT', url, value, { 'if-match': '*' });
+      expect(reply.statusCode, reply.body).toBe(200);
+      return reply.json();
+    },
+    /** Gives the topic that this device's pushes go to. */
+    async listen(device = {}) {
+      const topic = randomUUID();
+      await this.write('/push-token', { token: topic, ...device });
+      return topic;
+    },
+    /** The server as the core's `exchange` sees it. */
+    remote: (kind) => ({
+      async get() {
+        const { json, headers } = await call('GET', `/${kind}`);
+        return { value: json(), etag: headers.etag, lastWriteId: headers[WRITE_ID_HEADER] };
+      },
+      async put(value, etag, id) {
+        const headers = { 'if-match': etag, [WRITE_ID_HEADER]: id };
+        const reply = await call('PUT', `/${kind}`, value, headers);
+        return reply.statusCode === 412 ? 'stale' : reply.json();
+      },
+    }),
+  };
+}
+
+export async function accountServer({ env = {}, ...options } = {}) {
+  const server = await testServer({
+    services: [accountsService],
+    env: { LOG_LEVEL: 'silent', PUSH_GRACE_SECONDS: '0', ...env },
+    ...options,
+    dataDir: options.dataDir ?? (env.DATABASE_URL ? tempFolder() : await folderWithDatabase()),
+  });
+  const post = (url, payload) => server.app.inject({ method: 'POST', url, payload });
+  const enter = (url) => async (username) => {
+    const reply = await post(url, { username, password: PASSWORD });
+    expect(reply.statusCode, reply.body).toBeLessThan(300);
+    return clientOf(server, reply.json().token);
+  };
+  return { ...server, post, signUp: enter('/auth/register'), signIn: enter('/auth/login') };
+}
+
+/** Stands in for an ntfy server, on loopback. It refuses the next `failures` requests. */
+export async function ntfyMock() {
+  const mock = { url: '', received: [], refused: [], failures: 0, authorization: undefined };
+  const server = createServer(async (request, reply) => {
+    const message = await json(request);
+    mock.authorization = request.headers.authorization;
+    const fails = mock.failures-- > 0;
+    (fails ? mock.refused : mock.received).push(message);
+    reply.writeHead(fails ? 503 : 200).end('{}');
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void server.close());
+  mock.url = `http://127.0.0.1:${server.address().port}`;
+  return mock;
+}

@@ -1,0 +1,30 @@
+import type { PushRoute } from '@stock-voice-alert/core/account';
+import type { Direction } from '@stock-voice-alert/core/model';
+
+export interface Push {
+  /** The same on every attempt, so that a service which knows it can drop a repeat. */
+  id: string;
+  token: string;
+  title: string;
+  body: string;
+  direction: Direction | undefined;
+  /** In the device's quiet hours. */
+  silent: boolean;
+}
+
+/** A way of reaching a device. */
+export interface PushSender {
+  /** Whether a push arrives although the app is closed. */
+  reachesClosedApp: boolean;
+  routeTo(token: string): PushRoute;
+  /** Resolves once the push is accepted. A rejection is retried. */
+  send(push: Push): Promise<void>;
+}
+
+/** Only logs. The app raises the notification itself when it next asks for its triggers. */
+export const localSender = (log: (line: string) => void): PushSender => ({
+  reachesClosedApp: false,
+  routeTo: () => ({ sender: 'local' }),
+  send: async ({ id, silent }) =>
+    log(`Push ${id}${silent ? ' (silent)' : ''} waits for the app to open: NTFY_URL is not set`),
+});
