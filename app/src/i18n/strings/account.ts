@@ -1,3 +1,175 @@
 import type { Strings } from '../wording';
 
-export const account = {} satisfies Strings;
+export const account = {
+  headline: { zh: '不用盯盘，\n听就行了', en: 'The market,\nread aloud' },
+  pitch: {
+    zh: '自选股按时播报，到价、异动马上开口提醒。开车、上班，手机放一边就好。',
+    en: 'Hear your A-share watchlist on a timer, and your alerts the moment they trigger. Put the phone away.',
+  },
+  asGuest: { zh: '以游客身份继续', en: 'Continue as guest' },
+  signIn: { zh: '登录', en: 'Sign in' },
+  signUp: { zh: '注册', en: 'Sign up' },
+  createAccount: { zh: '创建账号', en: 'Create account' },
+  signedOut: { zh: '你已退出登录', en: 'You were signed out' },
+  signedOutHint: {
+    zh: '自选股和预警还在本机。重新登录{{name}}即可恢复同步和推送。',
+    en: 'Your watchlist and alerts are still here. Sign in as {{name}} to resume sync and pushes.',
+  },
+
+  signInTitle: { zh: '欢迎回来', en: 'Welcome back' },
+  signUpTitle: { zh: '换台手机也能接着听', en: 'Listen on any device' },
+  benefits: {
+    zh: '自选股、预警和设置在各设备间同步，本机已有的会并入账号。应用关闭后，服务器继续替你盯着预警。',
+    en: 'Your watchlist, alerts and settings sync, with what is on this device merged in. The server watches your alerts while the app is closed.',
+  },
+  username: { zh: '用户名', en: 'Username' },
+  password: { zh: '密码', en: 'Password' },
+  showPassword: { zh: '显示密码', en: 'Show password' },
+  hidePassword: { zh: '隐藏密码', en: 'Hide password' },
+  usernameRule: {
+    zh: '请输入{{min}}至{{max}}个汉字、字母、数字或 . _ - + @',
+    en: 'Use {{min}} to {{max}} letters, digits or . _ - + @',
+  },
+  passwordRule: { zh: '请输入{{min}}至{{max}}个字符', en: 'Use {{min}} to {{max}} characters' },
+  passwordMissing: { zh: '请输入密码', en: 'Enter your password' },
+  passwordHint: {
+    zh: '至少{{min}}个字符。密码无法找回，请妥善保管。',
+    en: 'At least {{min}} characters. It cannot be reset, so keep it safe.',
+  },
+  strangerTitle: { zh: '清除{{name}}的数据？', en: "Remove {{name}}'s data?" },
+  strangerMessage: {
+    zh: '本机上的自选股和预警属于{{name}}，不会并入你的账号。继续登录会将它们从本机清除。',
+    en: 'The watchlist and alerts on this device belong to {{name}} and will not join your account. Signing in removes them from this device.',
+  },
+  strangerConfirm: { zh: '清除并登录', en: 'Remove and sign in' },
+
+  wrongPassword: { zh: '用户名或密码不正确。', en: 'The username or password is wrong.' },
+  nameTaken: { zh: '这个用户名已被注册。', en: 'That username is taken.' },
+  tooManyTries: {
+    zh: '尝试次数过多，请几分钟后再试。',
+    en: 'Too many tries. Wait a few minutes and try again.',
+  },
+  noAddress: { zh: '请先填写服务器地址。', en: 'Enter a server address first.' },
+  unreachable: {
+    zh: '连不上服务器，请检查网络和服务器地址。',
+    en: 'The server cannot be reached. Check your connection and its address.',
+  },
+  serverFault: {
+    zh: '服务器暂时无法处理，请稍后再试。',
+    en: 'The server could not do that. Try again in a moment.',
+  },
+
+  guest: { zh: '游客', en: 'Guest' },
+  guestHint: {
+    zh: '数据只保存在本机。登录后可多设备同步。',
+    en: 'Your data is on this device only. Sign in to sync it.',
+  },
+  synced: { zh: '已同步', en: 'Synced' },
+  syncing: { zh: '正在同步', en: 'Syncing' },
+  syncFailing: { zh: '暂未同步，联网后自动重试', en: 'Not synced. It retries by itself.' },
+  leftOutToast: {
+    zh: '已达上限，{{count}}项未能并入账号，详见账号页。',
+    en: '{{count}} items did not fit in your account. See Account.',
+    enOne: '1 item did not fit in your account. See Account.',
+  },
+  leftOutTitle: {
+    zh: '账号最多{{stocks}}只自选股、{{alerts}}条预警，以下未能保留',
+    en: 'An account holds {{stocks}} stocks and {{alerts}} alerts. These were left out',
+  },
+  missed: {
+    zh: '你不在时有{{count}}条提醒，已写入记录。',
+    en: '{{count}} alerts triggered while you were away. See the Log.',
+    enOne: 'An alert triggered while you were away. See the Log.',
+  },
+
+  notifications: { zh: '通知', en: 'Notifications' },
+  permission: { zh: '系统通知', en: 'System notifications' },
+  on: { zh: '已开启', en: 'On' },
+  off: { zh: '未开启', en: 'Off' },
+  granted: {
+    zh: '后台收听时，预警也会显示为通知。',
+    en: 'While you listen in the background, alerts also show as notifications.',
+  },
+  undetermined: {
+    zh: '点按以允许。语音播报不受影响。',
+    en: 'Tap to allow them. Speech works either way.',
+  },
+  denied: {
+    zh: '点按打开系统设置，在“通知”中允许。语音播报不受影响。',
+    en: 'Tap to open Settings, and allow Notifications there. Speech still works.',
+  },
+  deniedInBrowser: {
+    zh: '请点地址栏旁的图标，在网站设置中允许通知。语音播报不受影响。',
+    en: 'Allow them in the site settings, beside the address bar. Speech still works.',
+  },
+  unsupported: {
+    zh: '此浏览器无法显示通知，或需要HTTPS。语音播报不受影响。',
+    en: 'This browser cannot show them, or needs HTTPS to. Speech still works.',
+  },
+  closedApp: { zh: '应用关闭时推送', en: 'Pushes when the app is closed' },
+  pushNeedsAccount: {
+    zh: '需要登录。游客的预警只在应用运行时触发。',
+    en: "Sign in first. A guest's alerts trigger only while the app runs.",
+  },
+  pushUnknown: { zh: '连上服务器后显示。', en: 'Shown once the server is reached.' },
+  pushLocal: {
+    zh: '此服务器未配置ntfy。错过的预警会在下次打开应用时告诉你。',
+    en: 'This server has no ntfy set up. You are told of missed alerts when you next open the app.',
+  },
+  pushNtfy: {
+    zh: '安装ntfy应用并订阅下面的链接后才能收到。链接请勿外传。',
+    en: 'They arrive once you subscribe to your link in the ntfy app. Keep the link to yourself.',
+  },
+  pushIphone: {
+    zh: '不经苹果的推送服务无法唤醒已关闭的iPhone应用，请保持播报开启。',
+    en: "A closed iPhone app cannot be reached without Apple's push service, so keep Play on.",
+  },
+  subscribe: { zh: '在ntfy中订阅', en: 'Subscribe in ntfy' },
+  copyLink: { zh: '复制订阅链接', en: 'Copy the link' },
+  copied: { zh: '链接已复制', en: 'Link copied' },
+  ntfyMissing: { zh: '请先安装ntfy应用。', en: 'Install the ntfy app first.' },
+
+  thisDevice: { zh: '本机', en: 'This device' },
+  language: { zh: '语言', en: 'Language' },
+  appearance: { zh: '外观', en: 'Appearance' },
+  system: { zh: '跟随系统', en: 'System' },
+  light: { zh: '浅色', en: 'Light' },
+  dark: { zh: '深色', en: 'Dark' },
+  server: { zh: '服务器地址', en: 'Server address' },
+  noServer: { zh: '尚未填写', en: 'Not set' },
+  serverHint: {
+    zh: '行情、语音和账号都来自这台服务器。',
+    en: 'Quotes, voices and accounts all come from this server.',
+  },
+  serverSignsOut: {
+    zh: '更换服务器会退出登录，本机数据保留。',
+    en: 'Changing it signs you out. The data on this device stays.',
+  },
+  badAddress: {
+    zh: '请输入地址，例如 192.168.1.20:8787',
+    en: 'Enter an address, such as 192.168.1.20:8787',
+  },
+  serverSilent: {
+    zh: '这个地址上没有找到行情服务器，请检查地址和网络。',
+    en: 'No market server answers there. Check the address and your connection.',
+  },
+  defaultServer: { zh: '恢复默认地址', en: 'Use the default address' },
+
+  signOut: { zh: '退出登录', en: 'Sign out' },
+  signOutTitle: { zh: '退出登录？', en: 'Sign out?' },
+  signOutMessage: {
+    zh: '自选股、预警和设置保留在账号中。它们和记录会从本机清除，本机也不再收到提醒。',
+    en: 'Your watchlist, alerts and settings stay in your account. They and the log leave this device, which gets no more alerts.',
+  },
+  signOutUnsent: {
+    zh: '有修改还没有同步到账号，现在退出会丢失这些修改。',
+    en: 'Some changes have not reached your account. Signing out now loses them.',
+  },
+  deleteAccount: { zh: '删除账号', en: 'Delete account' },
+  deleteTitle: { zh: '删除账号{{name}}？', en: 'Delete the account {{name}}?' },
+  deleteMessage: {
+    zh: '服务器和本机上的自选股、预警、设置和记录都会被删除，无法恢复。',
+    en: 'Its watchlist, alerts, settings and log are erased from the server and this device. This cannot be undone.',
+  },
+  deleteConfirm: { zh: '永久删除', en: 'Delete for good' },
+} satisfies Strings;

@@ -1,5 +1,128 @@
-import { Screen } from '../../components/common';
+import { MAX_ALERTS, MAX_WATCH_ITEMS } from '@stock-voice-alert/core/model';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { DeviceRows } from '../../components/account/DeviceRows';
+import { NotificationRows } from '../../components/account/NotificationRows';
+import { Banner, Button, Screen } from '../../components/common';
+import {
+  Card,
+  Inline,
+  Row,
+  RowGroup,
+  Section,
+  Stack,
+  Text,
+  TintedIcon,
+} from '../../components/design';
+import { useAskFirst } from '../../context';
+import {
+  accountChanged,
+  selectAccount,
+  selectHasUnsent,
+} from '../../features/account/accountSlice';
+import { failureWords } from '../../features/account/failureWords';
+import { deleteAccount, signOut } from '../../features/account/session';
+import { useStrings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { space } from '../../theme';
+
+function Identity() {
+  const t = useStrings('account');
+  const navigation = useAppNavigation();
+  const { owner, signedIn, syncFailing } = useAppSelector(selectAccount);
+  const unsent = useAppSelector(selectHasUnsent);
+  const status = !signedIn
+    ? 'guestHint'
+    : syncFailing
+      ? 'syncFailing'
+      : unsent
+        ? 'syncing'
+        : 'synced';
+  return (
+    <Card>
+      <Inline gap="md" accessible>
+        <TintedIcon icon={UserRound} size={52} tone={signedIn ? 'brand' : 'quiet'} />
+        <Stack grow>
+          <Text variant="title">{signedIn ? owner?.username : t('guest')}</Text>
+          <Text variant="hint" tone={syncFailing ? 'caution' : 'quiet'}>
+            {t(status)}
+          </Text>
+        </Stack>
+      </Inline>
+      {!signedIn && <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />}
+    </Card>
+  );
+}
+
+function WaysOut({ name }: { name: string }) {
+  const t = useStrings('account');
+  const dispatch = useAppDispatch();
+  const askFirst = useAskFirst();
+  const unsent = useAppSelector(selectHasUnsent);
+  const leave = () =>
+    askFirst({
+      title: t('signOutTitle'),
+      message: t(unsent ? 'signOutUnsent' : 'signOutMessage'),
+      confirmLabel: t('signOut'),
+      destructive: unsent,
+      action: () => dispatch(signOut()),
+    });
+  const erase = () =>
+    askFirst({
+      title: t('deleteTitle', { name }),
+      message: t('deleteMessage'),
+      confirmLabel: t('deleteConfirm'),
+      destructive: true,
+      action: () => dispatch(deleteAccount()),
+      describeError: (error) => t(failureWords(error)),
+    });
+  return (
+    <RowGroup style={{ marginTop: space.sm }}>
+      <Row
+        icon={LogOut}
+        tone="quiet"
+        title={t('signOut')}
+        chevron={false}
+        onPress={() => void leave()}
+      />
+      <Row
+        icon={Trash}
+        tone="caution"
+        title={t('deleteAccount')}
+        chevron={false}
+        onPress={() => void erase()}
+      />
+    </RowGroup>
+  );
+}
 
 export function AccountScreen() {
-  return <Screen title="Account" />;
+  const t = useStrings('account');
+  const common = useStrings('common');
+  const dispatch = useAppDispatch();
+  const { owner, signedIn, leftOut } = useAppSelector(selectAccount);
+  return (
+    <Screen title={common('account')}>
+      <Identity />
+      {leftOut.length > 0 && (
+        <Banner
+          title={t('leftOutTitle', { stocks: MAX_WATCH_ITEMS, alerts: MAX_ALERTS })}
+          message={leftOut.join('\n')}
+          action={{
+            label: common('dismiss'),
+            onPress: () => dispatch(accountChanged({ leftOut: [] })),
+          }}
+        />
+      )}
+      <Section title={t('notifications')}>
+        <NotificationRows />
+      </Section>
+      <Section title={t('thisDevice')}>
+        <DeviceRows />
+      </Section>
+      {signedIn && owner && <WaysOut name={owner.username} />}
+    </Screen>
+  );
 }

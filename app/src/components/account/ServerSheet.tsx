@@ -1,0 +1,76 @@
+import { marketClockSchema } from '@stock-voice-alert/core/model';
+import { useState } from 'react';
+import { changeServer } from '../../features/account/session';
+import { useStrings } from '../../i18n';
+import { getChecked, ONE_ATTEMPT } from '../../lib/api';
+import { DEFAULT_SERVER_ADDRESS, parseServerAddress } from '../../lib/serverAddress';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { Button, Sheet, TextField } from '../common';
+import { Stack } from '../design';
+
+export const useServerAddress = (): string =>
+  useAppSelector((state) => state.preferences.serverAddress) ?? DEFAULT_SERVER_ADDRESS;
+
+/** Takes an address only once a server has answered there, so a typing slip cannot silence the app. */
+export function ServerSheet({ onClose }: { onClose: () => void }) {
+  const t = useStrings('account');
+  const common = useStrings('common');
+  const dispatch = useAppDispatch();
+  const current = useServerAddress();
+  const signedIn = useAppSelector((state) => state.account.signedIn);
+  const [typed, setTyped] = useState(current);
+  const [error, setError] = useState<string>();
+  const [busy, setBusy] = useState(false);
+
+  async function choose(address: string) {
+    if (address !== current) {
+      await dispatch(changeServer(address === DEFAULT_SERVER_ADDRESS ? undefined : address));
+    }
+    onClose();
+  }
+
+  async function save() {
+    const address = parseServerAddress(typed);
+    if (!address) return setError(t('badAddress'));
+    setBusy(true);
+    try {
+      await getChecked('/clock', marketClockSchema, { ...ONE_ATTEMPT, baseURL: address });
+      await choose(address);
+    } catch {
+      setError(t('serverSilent'));
+      setBusy(false);
+    }
+  }
+
+  return (
+    <Sheet visible title={t('server')} onClose={onClose}>
+      <TextField
+        label={t('server')}
+        hideLabel
+        hint={t(signedIn ? 'serverSignsOut' : 'serverHint')}
+        error={error}
+        value={typed}
+        placeholder="192.168.1.20:8787"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        onChangeText={(text) => {
+          setTyped(text);
+          setError(undefined);
+        }}
+        onSubmitEditing={() => void save()}
+      />
+      <Stack gap="sm">
+        <Button label={common('save')} busy={busy} onPress={() => void save()} />
+        {!!DEFAULT_SERVER_ADDRESS && current !== DEFAULT_SERVER_ADDRESS && (
+          <Button
+            variant="plain"
+            label={t('defaultServer')}
+            onPress={() => void choose(DEFAULT_SERVER_ADDRESS)}
+          />
+        )}
+      </Stack>
+    </Sheet>
+  );
+}

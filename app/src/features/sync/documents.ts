@@ -1,0 +1,82 @@
+import { nanoid, type UnknownAction } from '@reduxjs/toolkit';
+import type { Alert, WatchItem } from '@stock-voice-alert/core/model';
+import { ruleWords, worded } from '@stock-voice-alert/core/phrasing';
+import {
+  DOCUMENTS,
+  isSame,
+  WRITE_ID_HEADER,
+  type DocumentKind,
+  type Documents,
+  type Ledger,
+  type Local,
+  type Remote,
+} from '@stock-voice-alert/core/sync';
+import type { AxiosRequestConfig } from 'axios';
+import { api } from '../../lib/api';
+import type { AppStore } from '../../store/store';
+import { accountChanged, ledgerWritten } from '../account/accountSlice';
+import { replaceAlerts } from '../alerts/alertsSlice';
+import { selectLanguage } from '../preferences/preferencesSlice';
+import { replaceSettings } from '../settings/settingsSlice';
+import { replaceWatchlist } from '../watchlist/watchlistSlice';
+
+const STALE = 412;
+
+const REPLACE: { [Kind in DocumentKind]: (value: Documents[Kind]) => UnknownAction } = {
+  watchlist: replaceWatchlist,
+  alerts: replaceAlerts,
+  settings: replaceSettings,
+};
+
+export function onServer<Kind extends DocumentKind>(
+  kind: Kind,
+  request: AxiosRequestConfig,
+): Remote<Documents[Kind]> {
+  const { schema } = DOCUMENTS[kind];
+  return {
+    async get() {
+      const { data, headers } = await api.get<unknown>(`/${kind}`, request);
+      const lastWriteId = headers[WRITE_ID_HEADER] as string | undefined;
+      return { value: schema.parse(data), etag: String(headers.etag), lastWriteId };
+    },
+    async put(value, etag, writeId) {
+      const { status, data } = await api.put<unknown>(`/${kind}`, value, {
+        ...request,
+        headers: { ...request.headers, 'If-Match': etag, [WRITE_ID_HEADER]: writeId },
+        validateStatus: (code) => code === 200 || code === STALE,
+      });
+      return status === STALE ? 'stale' : schema.parse(data);
+    },
+  };
+}
+
+function noteLeftOut(store: AppStore, records: readonly (WatchItem | Alert)[]) {
+  if (records.length === 0) return;
+  const state = store.getState();
+  const names = records.map((record) => {
+    const what =
+      'name' in record ? record.name : worded(ruleWords(record, record), selectLanguage(state));
+    return `${record.code} ${what}`;
+  });
+  store.dispatch(accountChanged({ leftOut: [...state.account.leftOut, ...names] }));
+}
+
+export const onDevice = <Kind extends DocumentKind>(
+  kind: Kind,
+  store: AppStore,
+): Local<Documents[Kind]> => ({
+  read() {
+    const state = store.getState();
+    const ledger = state.account.ledgers[kind] as Ledger<Documents[Kind]> | undefined;
+    return { value: (state as Documents)[kind], ledger };
+  },
+  write(ledger, merged) {
+    if (merged && !isSame(merged.value, store.getState()[kind])) {
+      store.dispatch(REPLACE[kind](merged.value));
+    }
+    store.dispatch(ledgerWritten({ kind, ledger }));
+    noteLeftOut(store, merged?.leftOut ?? []);
+  },
+  flush: () => store.disk.flush(),
+  newWriteId: nanoid,
+});

@@ -1,0 +1,61 @@
+import { logEntryOf, occurrenceOf, type ServedFinding } from '@stock-voice-alert/core/account';
+import { dayNumber } from '@stock-voice-alert/core/calendar';
+import { tongueOf } from '@stock-voice-alert/core/phrasing';
+import { pushChannel, type ReceivedPush } from '../../lib/push';
+import type { AppThunk } from '../../store/store';
+import { accountChanged } from '../account/accountSlice';
+import type { Commands } from '../listening/commands';
+import { putLogEntries } from '../log/logSlice';
+import { selectLanguage } from '../preferences/preferencesSlice';
+
+/** Passes on those of the server's triggers that this device did not see for itself. */
+export const takeInTriggers =
+  (served: ServedFinding[], lastTrigger: number): AppThunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const tongue = tongueOf(state.settings.broadcast.voiceId, selectLanguage(state));
+    const seen = new Set(state.log.entries.map(({ id }) => id));
+    // To a device that has just signed in, all of it is history.
+    const isHistory = state.account.lastTrigger === undefined;
+    const pushes = served
+      .map((row) => ({
+        ...row,
+        pushed: row.pushed || isHistory,
+        entry: logEntryOf(row.finding, tongue),
+      }))
+      .filter(({ entry }) => !seen.has(entry.id));
+    if (pushes.length > 0)
+      pushChannel.deliver(pushes, state.listening.muted || state.listening.quiet);
+    dispatch(accountChanged({ lastTrigger: Math.max(lastTrigger, served.at(-1)?.seq ?? 0) }));
+  };
+
+/**
+ * Speaks what the user has not been told today, and only logs the rest. Gives the number of alerts
+ * that were only logged.
+ */
+export const receivePushes =
+  (pushes: ReceivedPush[], listener: Commands): AppThunk<number> =>
+  (dispatch, getState) => {
+    const { onAir } = getState().listening;
+    const isUntold = ({ finding, pushed, reported }: ReceivedPush) =>
+      !pushed &&
+      !finding.repeat &&
+      // Someone who is listening here expects to hear it here.
+      (!reported || onAir) &&
+      dayNumber(occurrenceOf(finding).time) === dayNumber(listener.now());
+
+    // Logged first, so that each has its row even if the listener is resting in the background.
+    dispatch(
+      putLogEntries(
+        pushes.map(({ entry, finding }) => ({
+          ...entry,
+          reason: finding.repeat ? 'repeat' : 'appClosed',
+        })),
+      ),
+    );
+    const told = pushes.filter((push) => !isUntold(push));
+    for (const { entry } of told)
+      if (entry.alertId) listener.acknowledge(entry.alertId, entry.time);
+    for (const { finding } of pushes.filter(isUntold)) listener.adopt(occurrenceOf(finding));
+    return told.filter(({ finding }) => !finding.repeat).length;
+  };
