@@ -1,5 +1,13 @@
 import { z } from 'zod';
-import { AUCTION_OPENS, beijingDate, beijingIso, dayNumber, timeOfDay } from '../calendar';
+import {
+  AUCTION_OPENS,
+  beijingDate,
+  beijingIso,
+  dayNumber,
+  MARKET_CLOSES,
+  startOfDay,
+  timeOfDay,
+} from '../calendar';
 import type { DayLevels } from '../indicators';
 import { isOfToday, isTradeOfToday, keyOf } from '../market';
 import {
@@ -45,6 +53,9 @@ export interface Judgement {
 }
 
 export const appliesTo = (alert: Alert, feed: FeedKind): boolean => (alert.madeOn ?? feed) === feed;
+
+const wasSetAfterTheClose = ({ setAt }: Alert, now: number) =>
+  setAt !== undefined && Date.parse(setAt) >= startOfDay(now) + MARKET_CLOSES;
 
 // The review depends only on the day's levels and the alert, so each pair is looked at once.
 const reviewed = new WeakMap<Alert, DayLevels>();
@@ -101,7 +112,9 @@ function judgeOne(
   const condition = conditionOf(alert, quote, levels === 'loading' ? undefined : levels);
   if (typeof condition === 'string') return;
   const verdict = verdictOn(alert, condition, quote, seen);
-  track.seen = widened(track.seen, quote, day);
+  const before = track.seen;
+  track.seen = widened(before, quote, day);
+  if (verdict && track.seen !== before) judgement.mustSave = true;
 
   if (verdict && (track.armed || alert.repeat === 'ONCE')) {
     const { code, market } = alert;
@@ -144,7 +157,11 @@ export function judgeStock(
   if (!traded && !isOfToday(quote, now)) return judgement;
   const active = alerts.filter((alert) => alert.state === 'ACTIVE' && appliesTo(alert, feed));
   const standing = review(active, reading, judgement);
-  if (traded) for (const alert of standing) judgeOne(alert, tracks, reading, judgement);
+  if (!traded) return judgement;
+  const closed = timeOfDay(now) >= MARKET_CLOSES;
+  for (const alert of standing) {
+    if (!closed || !wasSetAfterTheClose(alert, now)) judgeOne(alert, tracks, reading, judgement);
+  }
   return judgement;
 }
 

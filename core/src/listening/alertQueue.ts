@@ -42,7 +42,7 @@ export class AlertQueue {
   addTrigger(trigger: Trigger, late = false): void {
     const { situation } = this;
     const { id, alertId } = trigger;
-    if (this.waiting.some(({ entry }) => entry.id === id)) return;
+    if (this.holds(id)) return;
     const entry = this.entryFor(trigger);
     const unheard = { entry, trigger, late };
     // An alert that fires once can only fire again because the user asked it to.
@@ -58,6 +58,7 @@ export class AlertQueue {
   }
 
   addAdjustment(adjustment: Adjustment): void {
+    if (this.holds(adjustment.id)) return;
     const entry = this.entryFor(adjustment);
     // A paused stop-loss must be told, so this waits out Mute and quiet hours.
     this.admit({ entry, adjustment, late: true });
@@ -116,6 +117,10 @@ export class AlertQueue {
 
   toStored(): Unheard[] {
     return this.waiting.map((unheard) => ({ ...unheard }));
+  }
+
+  private holds(id: string): boolean {
+    return this.waiting.some(({ entry }) => entry.id === id);
   }
 
   private ended(unheard: Unheard, outcome: Outcome): void {

@@ -9,12 +9,14 @@ import type { Situation } from './situation';
 
 // A phone allows about five requests a host, and three are held open.
 const AT_A_TIME = 2;
-const LOOK_AGAIN_AFTER = 2 * MINUTE;
+const LONGEST_WAIT = 5 * MINUTE;
 /** After this many failures a price alert stops waiting to learn whether today is an ex-date. */
 const PATIENCE = 3;
 
 interface Shelved {
   failures: number;
+  /** Requests that failed or brought no usable bars. */
+  misses: number;
   askAt: number;
   attempt?: Attempt<Bar[]> | undefined;
   bars?: Bar[];
@@ -32,17 +34,20 @@ export class BarsShelf {
     private readonly situation: Situation,
   ) {}
 
-  /** Stocks with alerts go first. */
+  /** Stocks with alerts go first. Bars already fetched stay while their stock is watched. */
   configure(): void {
     const { situation } = this;
     const forSignals = situation.channel('NEW_HIGH_LOW') ?? situation.channel('INDICATOR');
     const wanted = new Set([
       ...situation.alertsByStock.keys(),
-      ...(forSignals ? situation.watched.keys() : []),
+      ...[...situation.watched.keys()].filter((key) => forSignals ?? this.shelf.has(key)),
     ]);
     for (const [key, { attempt }] of this.shelf) if (!wanted.has(key)) attempt?.abandon();
     this.shelf = new Map(
-      [...wanted].map((key) => [key, this.shelf.get(key) ?? { failures: 0, askAt: -Infinity }]),
+      [...wanted].map((key) => [
+        key,
+        this.shelf.get(key) ?? { failures: 0, misses: 0, askAt: -Infinity },
+      ]),
     );
     this.nextLook = -Infinity;
   }
@@ -84,13 +89,13 @@ export class BarsShelf {
   }
 
   levelsFor(key: StockKey, quote: Quote): DayLevels | 'loading' | undefined {
-    const { now, mono, amendments } = this.situation;
+    const { now, amendments } = this.situation;
     const shelved = this.shelf.get(key);
     if (!shelved?.bars) return shelved && shelved.failures < PATIENCE ? 'loading' : undefined;
     if (!isOfToday(quote, now)) return undefined;
     if (!shelved.levels?.fits(quote, now)) {
       shelved.levels = new DayLevels(quote, shelved.bars, amendments);
-      if (shelved.levels.history.outdated) shelved.askAt = mono + LOOK_AGAIN_AFTER;
+      if (shelved.levels.history.outdated) this.askAgain(shelved);
     }
     return shelved.levels;
   }
@@ -116,11 +121,15 @@ export class BarsShelf {
     if (outcome.result) {
       shelved.bars = outcome.result;
       shelved.levels = undefined;
-      shelved.askAt = outcome.result.length === 0 ? mono + LOOK_AGAIN_AFTER : Infinity;
+      shelved.askAt = Infinity;
     } else {
       shelved.failures += 1;
-      shelved.askAt = mono + Math.min(SECOND * 2 ** (shelved.failures - 1), MINUTE);
     }
+    if (!outcome.result?.length) this.askAgain(shelved);
     return true;
+  }
+
+  private askAgain(shelved: Shelved): void {
+    shelved.askAt = this.situation.mono + Math.min(SECOND * 2 ** shelved.misses++, LONGEST_WAIT);
   }
 }

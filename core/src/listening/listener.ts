@@ -1,4 +1,4 @@
-import type { Trigger } from '../alerts';
+import type { Adjustment, Trigger } from '../alerts';
 import { keyOf } from '../market';
 import type { MarketClock, NewsItem, ServedEvent, StockKey } from '../model';
 import { catchUpWords, marksSentences, tongueOf } from '../phrasing';
@@ -175,10 +175,15 @@ export class Listener {
     this.host.wake();
   }
 
-  /** The server saw this firing while the app could not, and nobody has been told. */
-  adopt(trigger: Trigger): void {
-    this.lineup.alerts.addTrigger(trigger, true);
-    this.acknowledge(trigger.alertId, trigger.time);
+  /** The server saw this while the app could not, and nobody has been told. */
+  adopt(finding: Trigger | Adjustment): void {
+    if ('paused' in finding) {
+      this.lineup.alerts.addAdjustment(finding);
+    } else {
+      this.lineup.alerts.addTrigger(finding, true);
+      this.watch.disarm(finding.alertId, finding.time);
+    }
+    this.host.wake();
   }
 
   retryNow(): void {

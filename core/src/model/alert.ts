@@ -65,6 +65,8 @@ export const alertSchema = stockIdSchema
     repeat: z.enum(['ONCE', 'EVERY']),
     state: z.enum(['ACTIVE', 'TRIGGERED', 'PAUSED']),
     lastTriggeredAt: instantSchema.optional(),
+    /** Market time when it was last saved or resumed. One set after the close is for the next day. */
+    setAt: instantSchema.optional(),
     /** The market that it was made on. Prices of another kind never trigger it. */
     madeOn: feedKindSchema.optional(),
     /** The quote's day and previous close when a price level was set or last reviewed. */

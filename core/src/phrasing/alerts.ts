@@ -151,5 +151,10 @@ export function adjustmentSentence(
     paused.map((rule) => worded(ruleWords(stock, rule), tongue)),
     tongue,
   );
-  return joinClauses([review, worded({ zh: '已暂停', en: 'paused: ' }, tongue) + names], tongue);
+  const notice = {
+    zh: `已暂停${names}的提醒`,
+    yue: `暂停咗${names}嘅提醒`,
+    en: `paused: ${names}`,
+  };
+  return joinClauses([review, worded(notice, tongue)], tongue);
 }
