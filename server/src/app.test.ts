@@ -98,6 +98,7 @@ test('/openapi.json describes every route', async () => {
     'wait',
     'codes',
     'full',
+    'changes',
   ]);
   const unexplained = Object.keys(paths).filter((path) =>
     Object.values(paths[path]).some(({ summary }) => !summary),

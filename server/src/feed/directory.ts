@@ -46,6 +46,7 @@ export class Directory {
 
   private remember(key: StockKey, listing: Listing): Listing {
     const known = this.listings.get(key);
+    if (known && !listing.name && !listing.sector && !listing.floatShares) return known;
     const merged = mergeListing(known, listing);
     if (merged.name && merged.name !== known?.name) {
       merged.name = tidyName(merged.name) || known?.name;

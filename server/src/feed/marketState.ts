@@ -17,7 +17,7 @@ import { BarStore } from './barStore';
 import { barOf } from './dailyBars';
 import { Directory } from './directory';
 import { type ClockOptions, MarketTime } from './marketTime';
-import { complete, impossibility } from './quoteRules';
+import { completed, impossibility } from './quoteRules';
 import { Sequence } from './sequence';
 import { SourceHealth } from './sourceHealth';
 import { Topic, type Unsubscribe } from './topic';
@@ -124,8 +124,7 @@ export class MarketState {
       if (last && stamped < last.stamped) return;
       const sameDay = last && dayNumber(last.stamped) === dayNumber(stamped);
       if (last && !sameDay) this.closeLate(key, last, given);
-      const quote = { ...given, seq };
-      complete(quote, stamped, {
+      const quote = completed(given, stamped, seq, {
         listing: this.stocks.add(given, key),
         earlier: sameDay ? last.quote : undefined,
         usualVolume: () =>

@@ -6,7 +6,7 @@ import {
   tradingElapsed,
 } from '@stock-voice-alert/core/calendar';
 import { changeOf, isIndex, limitsOf, roundTo, toMills } from '@stock-voice-alert/core/market';
-import type { Quote } from '@stock-voice-alert/core/model';
+import type { Quote, ServedQuote } from '@stock-voice-alert/core/model';
 import type { Listing } from './archive';
 
 /** Some feeds update the day's range a snapshot later than the price. */
@@ -48,14 +48,44 @@ export interface Known {
   usualVolume: () => number | undefined;
 }
 
-/** Fills in, in place, what follows from the rest. What cannot be known stays unknown. */
-export function complete(quote: Quote, stamped: number, known: Known): void {
-  const { listing, earlier } = known;
-  quote.name = listing.name;
-  quote.sector = listing.sector;
-  quote.floatShares = listing.floatShares;
-  quote.prevClose ||= earlier?.prevClose;
+// Written out, because a spread that then gains fields is several times slower to make and to read.
+const copyOf = (given: Quote, seq: number, { listing, earlier }: Known): ServedQuote =>
+  ({
+    code: given.code,
+    market: given.market,
+    name: listing.name,
+    sector: listing.sector,
+    seq,
+    time: given.time,
+    price: given.price,
+    prevClose: given.prevClose || earlier?.prevClose,
+    change: given.change,
+    changePct: given.changePct,
+    open: given.open,
+    high: given.high,
+    low: given.low,
+    volume: given.volume,
+    amount: given.amount,
+    turnoverRate: given.turnoverRate,
+    volumeRatio: given.volumeRatio,
+    orderRatio: given.orderRatio,
+    outerVol: given.outerVol,
+    innerVol: given.innerVol,
+    mainNetFlow: given.mainNetFlow,
+    xlNet: given.xlNet,
+    lNet: given.lNet,
+    mNet: given.mNet,
+    sNet: given.sNet,
+    limitUp: given.limitUp,
+    limitDown: given.limitDown,
+    floatShares: listing.floatShares,
+    bids: given.bids,
+    asks: given.asks,
+  }) satisfies Record<keyof ServedQuote, unknown>;
 
+/** Adds what follows from the rest. What cannot be known stays unknown. */
+export function completed(given: Quote, stamped: number, seq: number, known: Known): ServedQuote {
+  const quote = copyOf(given, seq, known);
   const auction = inAuction(stamped);
   if (auction) {
     const [bid, ask] = [quote.bids?.[0]?.[0], quote.asks?.[0]?.[0]];
@@ -79,6 +109,7 @@ export function complete(quote: Quote, stamped: number, known: Known): void {
     quote.mainNetFlow ??= roundTo(quote.xlNet + quote.lNet, 2);
   }
   if (!auction) completeRatios(quote, stamped, known);
+  return quote;
 }
 
 function completeRatios(quote: Quote, stamped: number, { usualVolume }: Known): void {

@@ -39,7 +39,13 @@ export async function registerBasics(app: App, requestsPerMinute: number): Promi
       'x-ratelimit-reset': false,
     },
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // A stream costs more than packing a small reply on the spot, and level 3 half of level 6.
+    syncThreshold: 64 * 1024,
+    zlibOptions: { level: 3 },
+  });
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { marketClockSchema } from '@stock-voice-alert/core/model';
+import { QuoteReader } from '@stock-voice-alert/core/wire';
 import { expect, test } from 'vitest';
 import { testServer } from '../app.testkit';
 
@@ -46,6 +47,19 @@ test('since takes a seq or a time, with its plus sign escaped or not', async () 
   ]) {
     expect(await prices(`codes=600000,000001&since=${since}`)).toEqual([10.1]);
   }
+});
+
+test('a client that has the quote before gets only the change, and one that missed it the whole', async () => {
+  const { get, trade, seq } = await open();
+  const reader = new QuoteReader();
+  const whole = async () => (await get('/quotes?codes=600000,000001')).json();
+  reader.read(await whole());
+  trade('600000', { price: 10.01, name: '浦发银行' });
+  trade('000001', { price: 11.1 });
+  trade('000001', { price: 11.2 });
+  const rows = (await get(`/quotes?codes=600000,000001&since=${seq}&changes=1`)).json();
+  expect(rows.map(Array.isArray)).toEqual([true, false]);
+  expect(reader.read(rows)).toEqual(await whole());
 });
 
 test('a held request waits for its own stocks', async () => {

@@ -1,11 +1,11 @@
 import {
   MARKET_CLOCK_HEADER,
-  type ServedQuote,
   servedQuoteSchema,
   type StockKey,
 } from '@stock-voice-alert/core/model';
 import { z } from 'zod';
 import type { Service } from '../context';
+import { QuoteTexts } from '../feed/quoteTexts';
 import { isAfter } from '../feed/sequence';
 import { WaitingRoom } from '../feed/waitingRoom';
 import { errorSchema } from '../http/errors';
@@ -18,30 +18,24 @@ const schema = {
   querystring: heldQuerySchema.extend({
     codes: stockKeysQuery,
     full: z.stringbool().default(false).describe('Adds the order book and the float'),
+    changes: z
+      .stringbool()
+      .default(false)
+      .describe('With a `seq` as `since`, a row may be an array: the change from the quote before'),
   }),
   response: { 200: z.array(servedQuoteSchema), '4xx': errorSchema },
 };
 
-// Thousands of listeners may want the same quote, so each is turned into text once.
-const leanTexts = new WeakMap<ServedQuote, string>();
-
-function leanText(quote: ServedQuote): string {
-  let text = leanTexts.get(quote);
-  if (text === undefined) {
-    const { bids, asks, floatShares, ...lean } = quote;
-    leanTexts.set(quote, (text = JSON.stringify(lean)));
-  }
-  return text;
-}
-
 export const quotesRoutes: Service = (app, { market, source }) => {
+  const texts = new QuoteTexts(market);
   const room = new WaitingRoom<void>();
   market.onQuotes(() => room.announce());
   // The reply carries the clock, so a new phase or day is news to every listener.
   market.clock.onChange(() => room.releaseAll());
   app.addHook('preClose', async () => room.close());
 
-  app.get('/quotes', { schema }, async ({ query: { codes, since, wait, full } }, reply) => {
+  app.get('/quotes', { schema }, async ({ query }, reply) => {
+    const { codes, since, wait, full, changes } = query;
     source.asked?.(codes);
     const newer = (key: StockKey) => {
       const quote = market.quote(key);
@@ -50,11 +44,17 @@ export const quotesRoutes: Service = (app, { market, source }) => {
     if (since && !codes.some(newer)) {
       await room.hold(() => codes.some(newer), { wait, signal: hangUpSignal(reply) });
     }
-    const quotes = codes.map(newer).filter((quote) => quote !== undefined);
+    // Clients take the header's `seq` as their next `since`, so nothing is awaited from here on.
+    const heldSeq = changes && since && 'seq' in since ? since.seq : undefined;
+    const rows: string[] = [];
+    for (const key of codes) {
+      const quote = newer(key);
+      if (quote) rows.push(full ? JSON.stringify(quote) : texts.of(key, quote, heldSeq));
+    }
     reply
       .header(MARKET_CLOCK_HEADER, JSON.stringify(market.describeClock()))
       .type('application/json; charset=utf-8')
-      .serializer(() => (full ? JSON.stringify(quotes) : `[${quotes.map(leanText).join(',')}]`));
-    return quotes;
+      .serializer(() => `[${rows.join(',')}]`);
+    return [];
   });
 };

@@ -1,0 +1,50 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { servedQuoteSchema } from '../model';
+import { changeBetween, QuoteReader } from './quoteChanges';
+
+const FIXED = { code: '600000', market: 'SH', time: '2026-03-02T10:00:00+08:00' };
+const OTHERS = ['code', 'market', 'time', 'seq', 'name', 'sector', 'bids', 'asks', 'floatShares'];
+const overTheWire = (value) => JSON.parse(JSON.stringify(value));
+
+const figure = fc.oneof(
+  fc.nat().map((cents) => cents / 100),
+  fc.double({ min: 0, max: 1e15, noNaN: true }),
+);
+const quote = fc
+  .record(
+    {
+      ...Object.fromEntries(
+        Object.keys(servedQuoteSchema.shape)
+          .filter((field) => !OTHERS.includes(field))
+          .map((field) => [field, figure]),
+      ),
+      xlNet: fc.integer().map((cents) => cents / 100),
+      name: fc.string({ minLength: 1 }),
+      sector: fc.constantFrom('银行', '证券'),
+      seq: fc.maxSafeNat(),
+    },
+    { requiredKeys: ['price', 'seq'] },
+  )
+  .map((fields) => ({ ...FIXED, ...fields }));
+
+test('a run of changes gives back every quote exactly', () => {
+  const property = fc.property(fc.array(quote, { minLength: 2, maxLength: 4 }), (quotes) => {
+    const reader = new QuoteReader();
+    const rows = quotes.map((next, index) =>
+      index ? changeBetween(quotes[index - 1], next) : next,
+    );
+    expect(rows.flatMap((row) => reader.read(overTheWire([row])))).toStrictEqual(quotes);
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test('a change to a quote that the reader does not hold is never applied', () => {
+  const [first, second, third] = [1, 2, 3].map((seq) => ({ ...FIXED, seq, price: 10 + seq }));
+  const reader = new QuoteReader();
+  expect(reader.read([changeBetween(first, second)])).toBeUndefined();
+  reader.read([first]);
+  expect(reader.read([changeBetween(second, third)])).toBeUndefined();
+  expect(reader.read([changeBetween(first, second)])).toEqual([second]);
+  expect(() => reader.read('<html>')).toThrow();
+});
