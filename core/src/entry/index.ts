@@ -1,0 +1,7 @@
+export * from './alertForm';
+export * from './itemOrder';
+export * from './quickLevels';
+export * from './roundFit';
+export * from './samples';
+export * from './typedLevel';
+export { readNumber } from './typedNumber';

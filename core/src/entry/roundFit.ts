@@ -1,0 +1,49 @@
+import { INTERVAL_RANGE, SPEED_RANGE, type BroadcastSettings, type Language } from '../model';
+import { estimateRound } from '../phrasing';
+import { ITEM_PRESETS } from './itemOrder';
+
+export const INTERVAL_STEP = 5;
+/** The estimate is rough, and a round that overruns by a second costs a whole one. */
+const HEADROOM = 1.1;
+
+export type RoundFix = Partial<
+  Pick<BroadcastSettings, 'intervalSec' | 'speed' | 'brief' | 'items'>
+>;
+
+export interface RoundFit {
+  seconds: number;
+  /** How often each stock is really heard, since a round that falls due during another is skipped. */
+  heardEverySec: number;
+  /** Changes of which each is enough to make the round fit. None when it fits already. */
+  fixes: RoundFix[];
+}
+
+const intervalFor = (seconds: number) =>
+  Math.ceil((seconds * HEADROOM) / INTERVAL_STEP) * INTERVAL_STEP;
+
+export function roundFit(
+  stocks: Parameters<typeof estimateRound>[0],
+  settings: BroadcastSettings,
+  language: Language,
+): RoundFit {
+  const { intervalSec, speed } = settings;
+  const lengthWith = (fix: RoundFix) => estimateRound(stocks, { ...settings, ...fix }, language);
+  const seconds = lengthWith({});
+  const heardEverySec = Math.max(1, Math.ceil(seconds / intervalSec)) * intervalSec;
+  if (seconds <= intervalSec) return { seconds, heardEverySec, fixes: [] };
+
+  const fits = (fix: RoundFix) =>
+    (fix.intervalSec ?? 0) <= INTERVAL_RANGE.max &&
+    (fix.speed ?? 0) <= SPEED_RANGE.max &&
+    lengthWith(fix) <= (fix.intervalSec ?? intervalSec);
+  const items = [...ITEM_PRESETS.priceOnly];
+  const fixes = [
+    { intervalSec: intervalFor(seconds) },
+    { speed: Math.ceil((10 * speed * seconds * HEADROOM) / intervalSec) / 10 },
+    { brief: true },
+    { items },
+  ].filter(fits);
+  if (fixes.length > 0) return { seconds, heardEverySec, fixes };
+  const both = { items, intervalSec: intervalFor(lengthWith({ items })) };
+  return { seconds, heardEverySec, fixes: [both].filter(fits) };
+}
