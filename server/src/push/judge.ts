@@ -20,6 +20,7 @@ import {
 } from '@stock-voice-alert/core/model';
 import { LRUCache } from 'lru-cache';
 import type { MarketState } from '../feed/marketState';
+import { Calm } from './calm';
 
 /** A device and the server that fire on one move do so within this of each other. */
 const SAME_FIRING = 10 * SECOND;
@@ -30,6 +31,7 @@ interface Holding {
   userId: string;
   alerts: Alert[];
   tracks: Map<string, Track>;
+  calm?: Calm;
 }
 
 /** What one quote did to one user's alerts. */
@@ -89,16 +91,21 @@ export class Judge {
     const holdings = this.byStock.get(key);
     if (!holdings?.size) return;
     const { feed } = this.market.clock;
-    const reading = { quote, now, feed, levels: this.levelsOf(key, quote, now) };
+    const levels = this.levelsOf(key, quote, now);
+    const reading = { quote, now, feed, levels };
     for (const holding of holdings) {
+      const calm = holding.calm?.levels === levels ? holding.calm : undefined;
+      if (calm?.covers(quote)) continue;
       const { userId, alerts, tracks } = holding;
       const judgement = judgeStock(alerts, tracks, reading);
-      if (judgement.mustSave) this.unsaved.add(userId);
-      const { changes } = judgement;
-      if (changes.length === 0) continue;
-      const findings = this.findingsIn(judgement, holding, quote);
-      holding.alerts = withAlertChanges(alerts, changes);
-      outcomes.push({ userId, alerts, changes, findings });
+      const { changes, mustSave } = judgement;
+      if (changes.length > 0) {
+        const findings = this.findingsIn(judgement, holding, quote);
+        holding.alerts = withAlertChanges(alerts, changes);
+        outcomes.push({ userId, alerts, changes, findings });
+      }
+      if (mustSave) this.unsaved.add(userId);
+      if (mustSave || !calm) holding.calm = new Calm(holding.alerts, tracks, quote, now, levels);
     }
   }
 
