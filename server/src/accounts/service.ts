@@ -31,7 +31,8 @@ const settingsSchema = z.object({
 const causeOf = (error: unknown): string =>
   error instanceof Error && error.cause ? causeOf(error.cause) : String(error);
 
-export const accountsService: Service = async (app, { market, dataDir, env, warnings }) => {
+export const accountsService: Service = async (app, context) => {
+  const { market, dataDir, env, warnings } = context;
   const settings = readSettings(env, settingsSchema);
   const warnOf = (topic: string, trouble: string) => (error: unknown) => {
     if (error === undefined) return void warnings.delete(topic);
@@ -64,7 +65,7 @@ export const accountsService: Service = async (app, { market, dataDir, env, warn
   const duty = standDuty(
     {
       connection,
-      market,
+      context,
       sender,
       graceSeconds: settings.PUSH_GRACE_SECONDS,
       onAttempt: warnOf('push', 'Pushes are failing'),

@@ -1,7 +1,7 @@
 import { HOUR } from '@stock-voice-alert/core/calendar';
 import { setTimeout as delay } from 'node:timers/promises';
 import { forgetOldFindings } from '../accounts/findings';
-import type { MarketState } from '../feed/marketState';
+import type { ServerContext } from '../context';
 import type { Connection } from '../storage/connection';
 import type { Database } from '../storage/storage';
 import { Judging } from './judging';
@@ -12,7 +12,7 @@ const OUTBOX_POLL_MS = 250;
 
 export interface Duty extends Dispatch {
   connection: Connection;
-  market: MarketState;
+  context: ServerContext;
   graceSeconds: number;
   /** Told why alerts are not being judged, and told `undefined` once they are. */
   onTrouble(error: unknown): void;
@@ -32,7 +32,7 @@ async function keepSending(db: Database, duty: Duty, signal: AbortSignal) {
 
 async function takeTurn(duty: Duty, stop: AbortSignal) {
   const storage = await duty.connection.storage();
-  const judging = new Judging(duty.market, duty.graceSeconds);
+  const judging = new Judging(duty.context, duty.graceSeconds);
   const lease = await storage.takeLease((userId) => judging.alertsChanged(userId));
   duty.onTrouble(undefined);
   if (!lease) return;

@@ -82,6 +82,12 @@ export class Judge {
     if (!saved) this.unsaved.add(userId);
   }
 
+  /** The stocks that have an active alert. */
+  stocks(): StockKey[] {
+    const isActive = ({ alerts }: Holding) => alerts.some(({ state }) => state === 'ACTIVE');
+    return [...this.byStock].filter(([, held]) => [...held].some(isActive)).map(([key]) => key);
+  }
+
   tracksOf(userId: string): [string, Track][] {
     return [...(this.byUser.get(userId)?.values() ?? [])].flatMap(({ tracks }) => [...tracks]);
   }

@@ -2,7 +2,7 @@ import { MINUTE } from '@stock-voice-alert/core/calendar';
 import { keyOf } from '@stock-voice-alert/core/market';
 import type { Quote, StockKey } from '@stock-voice-alert/core/model';
 import { setImmediate as giveWay, setTimeout as delay } from 'node:timers/promises';
-import type { MarketState } from '../feed/marketState';
+import type { ServerContext } from '../context';
 import type { Database } from '../storage/storage';
 import { Judge, type Outcome } from './judge';
 import { BATCH, JudgeStore } from './judgeStore';
@@ -13,6 +13,8 @@ const SETTLE_MS = 50;
 const SLICE_MS = 10;
 /** Past this the oldest go unjudged. A later quote's high and low still show what they touched. */
 const MAX_WAITING = 100_000;
+
+const ASK_EVERY_MS = 20_000;
 
 interface Arrival {
   key: StockKey;
@@ -54,7 +56,7 @@ export class Judging {
   private wake: (() => void) | undefined;
 
   constructor(
-    private readonly market: MarketState,
+    private readonly context: Pick<ServerContext, 'market' | 'source'>,
     private readonly graceSeconds: number,
   ) {}
 
@@ -64,7 +66,8 @@ export class Judging {
   }
 
   async run(db: Database, signal: AbortSignal): Promise<void> {
-    const { market, graceSeconds, changedUsers } = this;
+    const { context, graceSeconds, changedUsers } = this;
+    const { market, source } = context;
     const judge = new Judge(market);
     const store = new JudgeStore(db, judge, { marketId: market.clock.marketId, graceSeconds });
     const recent = market.clock.now() - MINUTE;
@@ -76,8 +79,12 @@ export class Judging {
     );
     const unsubscribe = market.onQuotes((batch) => this.take(batch));
     signal.addEventListener('abort', () => this.wake?.());
+    // A gateway may quote only what is asked for, and a closed app asks for nothing.
+    const ask = () => source.asked?.(judge.stocks());
+    const asking = setInterval(ask, ASK_EVERY_MS);
     try {
       await store.loadAll();
+      ask();
       while (!signal.aborted) {
         if (changedUsers.size + this.waiting.length + judge.unsaved.size === 0) {
           await new Promise<void>((wake) => (this.wake = wake));
@@ -90,11 +97,12 @@ export class Judging {
       }
     } finally {
       unsubscribe();
+      clearInterval(asking);
     }
   }
 
   private take(batch: readonly Omit<Arrival, 'now'>[]): void {
-    const now = this.market.clock.now();
+    const now = this.context.market.clock.now();
     for (const { key, quote } of batch) this.waiting.push({ key, quote, now });
     if (this.waiting.length > MAX_WAITING) this.waiting = this.waiting.slice(-MAX_WAITING / 2);
     this.wake?.();

@@ -142,6 +142,17 @@ it('pushes an ex-dividend review in place of a false stop-loss', async () => {
   expect(await li.read('/alerts')).toMatchObject([{ state: 'PAUSED' }]);
 });
 
+it("asks the source for the stocks of closed apps' active alerts", async () => {
+  const server = await accountServer();
+  const spent = alertOn('b', { code: '601988', state: 'TRIGGERED' });
+  await (await server.signUp('li')).write('/alerts', [alertOn('a'), spent]);
+  await server.app.close();
+  const asked = [];
+  const source = { feed: 'live', asked: (keys) => asked.push(...keys) };
+  await accountServer({ dataDir: server.dataDir, source });
+  await expect.poll(() => asked, PATIENTLY).toEqual(['SH600000']);
+});
+
 it('leaves a trigger for the app to tell when no sender reaches it', async () => {
   const server = await accountServer();
   const li = await server.signUp('li');

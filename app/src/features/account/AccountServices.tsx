@@ -3,31 +3,23 @@ import { useEffect } from 'react';
 import { useToast } from '../../context';
 import { stringsOf } from '../../i18n';
 import { pushChannel } from '../../lib/push';
-import { useAppSelector, useAppStore } from '../../store/hooks';
-import { useListener } from '../listening/hooks';
-import { receivePushes } from '../sync/missed';
-import { Syncer } from '../sync/syncer';
+import { useAppSelector } from '../../store/hooks';
 
 const t = stringsOf('account');
 
-/** Mounted once at the root, before the first quote can arrive. */
+/** Shows what sync has to tell. Mounted once, at the root. */
 export function AccountServices() {
-  const store = useAppStore();
-  const listener = useListener();
   const toast = useToast();
   const leftOut = useAppSelector((state) => state.account.leftOut.length);
 
-  useEffect(() => {
-    const stopReceiving = pushChannel.onReceive((pushes) => {
-      const count = store.dispatch(receivePushes(pushes, listener));
-      if (count > 0) toast({ icon: BellRing, message: t('missed', { count }) });
-    });
-    const syncer = new Syncer(store);
-    return () => {
-      syncer.close();
-      stopReceiving();
-    };
-  }, [store, listener, toast]);
+  useEffect(
+    () =>
+      pushChannel.onReceive((pushes) => {
+        const count = pushes.filter(({ finding }) => !finding.repeat).length;
+        if (count > 0) toast({ icon: BellRing, message: t('missed', { count }) });
+      }),
+    [toast],
+  );
 
   useEffect(() => {
     if (leftOut > 0) toast({ tone: 'caution', message: t('leftOutToast', { count: leftOut }) });

@@ -29,12 +29,9 @@ export const takeInTriggers =
     dispatch(accountChanged({ lastTrigger: Math.max(lastTrigger, served.at(-1)?.seq ?? 0) }));
   };
 
-/**
- * Speaks what the user has not been told today, and only logs the rest. Gives the number of alerts
- * that were only logged.
- */
+/** Speaks what the user has not been told today, and only logs the rest. */
 export const receivePushes =
-  (pushes: ReceivedPush[], listener: Commands): AppThunk<number> =>
+  (pushes: ReceivedPush[], listener: Commands): AppThunk =>
   (dispatch, getState) => {
     const { onAir } = getState().listening;
     const isUntold = ({ finding, pushed, reported }: ReceivedPush) =>
@@ -57,5 +54,4 @@ export const receivePushes =
     for (const { entry } of told)
       if (entry.alertId) listener.acknowledge(entry.alertId, entry.time);
     for (const { finding } of pushes.filter(isUntold)) listener.adopt(occurrenceOf(finding));
-    return told.filter(({ finding }) => !finding.repeat).length;
   };
