@@ -5,7 +5,12 @@ import { DEFAULT_SERVER_ADDRESS } from './serverAddress';
 
 export const REQUEST_TIMEOUT = 10_000;
 
-export const api = create({ baseURL: DEFAULT_SERVER_ADDRESS, timeout: REQUEST_TIMEOUT });
+export const api = create({
+  baseURL: DEFAULT_SERVER_ADDRESS,
+  timeout: REQUEST_TIMEOUT,
+  // The server sets no cookies, and in a browser each request would first wait for a look at them.
+  withXSRFToken: false,
+});
 
 /** For callers that retry by themselves. The waits between retries are timers, which a locked phone freezes. */
 export const ONE_ATTEMPT: AxiosRequestConfig = { 'axios-retry': { retries: 0 } };

@@ -89,9 +89,11 @@ it('refuses a 201st alert, and still edits and resumes the others', () => {
   expect(store.dispatch(saveAlert({ ...alertOn(0, 'a0'), threshold: 11 }))).toBe('saved');
   store.dispatch(pauseAlert('a0'));
   expect(store.getState().alerts[0]?.state).toBe('PAUSED');
+  store.marketNow = () => Date.parse('2026-03-02T15:30:00+08:00');
   store.dispatch(resumeAlert('a0'));
   expect(alertsSchema.parse(store.getState().alerts)[0]).toMatchObject({
     threshold: 11,
+    setAt: '2026-03-02T15:30:00+08:00',
     state: 'ACTIVE',
   });
 });

@@ -78,7 +78,13 @@ export interface Disk {
   wipe(): Promise<void>;
 }
 
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, () => Disk, UnknownAction>;
+/** What thunks are handed. The runtime puts in the market's clock. */
+interface Edges {
+  disk: Disk;
+  marketNow(): number;
+}
+
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, () => Edges, UnknownAction>;
 
 export function createStore(preloadedState?: Partial<RootState>, mayWrite = () => true) {
   const vault = new Vault((trouble) => void store.dispatch(troubleChanged(trouble)), mayWrite);
@@ -119,7 +125,7 @@ export function createStore(preloadedState?: Partial<RootState>, mayWrite = () =
     preloadedState: preloadedState as RootState | undefined,
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: (): Disk => disk },
+        thunk: { extraArgument: (): Edges => edges },
         serializableCheck: false,
         immutableCheck: false,
       }),
@@ -151,7 +157,8 @@ export function createStore(preloadedState?: Partial<RootState>, mayWrite = () =
       await disk.flush();
     },
   };
-  return Object.assign(store, { disk });
+  const edges: Edges = Object.assign(store, { disk, marketNow: () => Date.now() });
+  return edges as typeof store & Edges;
 }
 
 export type AppStore = ReturnType<typeof createStore>;

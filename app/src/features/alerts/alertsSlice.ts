@@ -6,6 +6,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { basisOf, isPriceLevel, withAlertChanges } from '@stock-voice-alert/core/alerts';
+import { beijingIso } from '@stock-voice-alert/core/calendar';
 import { keyOf } from '@stock-voice-alert/core/market';
 import { MAX_ALERTS, type Alert, type StockKey } from '@stock-voice-alert/core/model';
 import type { AppThunk, RootState } from '../../store/store';
@@ -77,7 +78,7 @@ export type AlertDraft = Omit<Alert, 'id' | 'state' | 'basis'> & { id?: string }
 /** Arms the alert, and notes the market and the price scale that the user was looking at. */
 export const saveAlert =
   (draft: AlertDraft): AppThunk<AlertSaving> =>
-  (dispatch, getState) => {
+  (dispatch, getState, edges) => {
     const old = draft.id ? selectAlert(getState(), draft.id) : undefined;
     return dispatch(
       restoreAlert({
@@ -85,6 +86,7 @@ export const saveAlert =
         ...draft,
         id: draft.id ?? nanoid(),
         state: 'ACTIVE',
+        setAt: beijingIso(edges().marketNow()),
         madeOn: getState().listening.clock?.feed ?? old?.madeOn,
         basis: isPriceLevel(draft.type) ? basisOf(cachedQuote(keyOf(draft))) : undefined,
       }),
@@ -94,7 +96,8 @@ export const saveAlert =
 /** Resumes a paused alert, or re-arms one that has fired. */
 export const resumeAlert =
   (id: string): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, edges) => {
     const alert = selectAlert(getState(), id);
-    if (alert) dispatch(restoreAlert({ ...alert, state: 'ACTIVE' }));
+    const setAt = beijingIso(edges().marketNow());
+    if (alert) dispatch(restoreAlert({ ...alert, state: 'ACTIVE', setAt }));
   };

@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { queryClient } from '../../lib/queryClient';
 import { claimTab, type TabClaim } from '../../lib/soleTab';
 import { createStore, type AppStore } from '../../store/store';
+import { startSync } from '../sync/startSync';
 import { CommandsContext, type Commands } from './commands';
 import { Runtime } from './runtime';
 
@@ -15,21 +16,31 @@ interface Session {
 
 // Kept outside React: Android may destroy the views while the media service goes on reading.
 let session: Session | undefined;
-let runtime: Runtime | undefined;
+let close: (() => void) | undefined;
 let claim: TabClaim | undefined;
 let turn = 0;
 const watchers = new Set<() => void>();
 
+function run(store: AppStore): Commands {
+  const runtime = new Runtime(store);
+  // In the same task, since sync has to see the listener's first request.
+  const stopSync = startSync(store, runtime.commands);
+  close = () => {
+    stopSync();
+    runtime.close();
+  };
+  return runtime.commands;
+}
+
 /** Each turn reads the disk afresh, since the other tab may have changed it. */
 async function begin(sole: boolean) {
   const mine = (turn += 1);
-  runtime?.close();
-  runtime = undefined;
+  close?.();
+  close = undefined;
   const store = createStore(undefined, () => sole && turn === mine);
   await store.disk.open();
   if (turn !== mine) return;
-  if (sole) runtime = new Runtime(store);
-  session = { store, commands: runtime?.commands };
+  session = { store, commands: sole ? run(store) : undefined };
   watchers.forEach((changed) => changed());
 }
 

@@ -1,4 +1,4 @@
-import type { Cancel, Feed, Reply } from '@stock-voice-alert/core/listening';
+import type { Cancel, Feed, QuotesAsk, Reply } from '@stock-voice-alert/core/listening';
 import {
   MARKET_CLOCK_HEADER,
   marketClockSchema,
@@ -7,9 +7,10 @@ import {
   type MarketClock,
   type ServedQuote,
 } from '@stock-voice-alert/core/model';
+import { QuoteReader } from '@stock-voice-alert/core/wire';
 import { z } from 'zod';
 import { api, getChecked, ONE_ATTEMPT, REQUEST_TIMEOUT } from '../../lib/api';
-import { barsSchema, cacheNews, newsSchema, quotesSchema } from '../market/marketCache';
+import { barsSchema, cacheNews, newsSchema } from '../market/marketCache';
 
 const eventsSchema = z.array(servedEventSchema);
 
@@ -31,18 +32,35 @@ const asking = (params: object, signal: AbortSignal, wait = 0) => ({
   timeout: Math.max(REQUEST_TIMEOUT, (wait + 4) * 1000),
 });
 
+/** Asks only for the fields that changed, which spares a phone's data. */
+async function fetchQuotes(
+  reader: QuoteReader,
+  { keys, since, wait }: QuotesAsk,
+  signal: AbortSignal,
+) {
+  const ask = (params: object) =>
+    api.get<unknown>('/quotes', asking({ codes: keys.join(), since, ...params }, signal, wait));
+  let response = await ask({ wait, changes: 1 });
+  let quotes = reader.read(response.data);
+  if (!quotes) {
+    // It held a change to a quote that this app never got.
+    response = await ask({});
+    quotes = reader.read(response.data) ?? [];
+  }
+  const clock = marketClockSchema.parse(JSON.parse(String(response.headers[MARKET_CLOCK_HEADER])));
+  return { clock, quotes };
+}
+
 /** The engine's feed, as long polls. `seen` gets each reply's quotes before the engine does. */
-export const createFeed = (seen: (clock: MarketClock, quotes: ServedQuote[]) => void): Feed => ({
-  quotes: ({ keys, since, wait }, reply) =>
+export const createFeed = (
+  seen: (clock: MarketClock, quotes: ServedQuote[]) => void,
+  reader = new QuoteReader(),
+): Feed => ({
+  quotes: (ask, reply) =>
     attempt(async (signal) => {
-      const { data, headers } = await api.get<unknown>(
-        '/quotes',
-        asking({ codes: keys.join(), since, wait }, signal, wait),
-      );
-      const clock = marketClockSchema.parse(JSON.parse(String(headers[MARKET_CLOCK_HEADER])));
-      const quotes = quotesSchema.parse(data);
-      if (!signal.aborted) seen(clock, quotes);
-      return { clock, quotes };
+      const fetched = await fetchQuotes(reader, ask, signal);
+      if (!signal.aborted) seen(fetched.clock, fetched.quotes);
+      return fetched;
     }, reply),
 
   bars: ({ key, days }, reply) =>

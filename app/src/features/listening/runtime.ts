@@ -85,6 +85,7 @@ export class Runtime {
   /** The store's disk must be open. */
   constructor(private readonly store: AppStore) {
     this.state = store.getState();
+    store.marketNow = this.commands.now;
     this.market = new MarketKeeper(store);
     pointApiAt(this.state.preferences.serverAddress);
     this.unsubscribe = store.subscribe(() => this.follow());
