@@ -9,6 +9,7 @@ import { keyOf } from '@stock-voice-alert/core/market';
 import type { MarketClock, Quote, StockId } from '@stock-voice-alert/core/model';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const SHIFT_CLOCK = new URL('shiftClock.js', import.meta.url).href;
 const FEED_TOKEN = 'the-feed-token-of-the-browser-tests';
 
 /** A Monday, in continuous trading. */
@@ -20,6 +21,8 @@ export interface ServerOptions {
   feed?: 'push';
   /** The market time at the start. A pushed feed starts at `IN_SESSION` unless told otherwise. */
   clock?: string;
+  /** Moves the process's own clock in place of the market's, so that a pushed feed counts as live. */
+  live?: boolean;
   args?: string[];
   env?: Record<string, string>;
 }
@@ -35,15 +38,25 @@ export class Server {
   private clockLead = 0;
   private readonly quotes = new Map<string, Quote>();
 
-  constructor(private readonly options: ServerOptions = {}) {}
+  constructor(private readonly options: ServerOptions = {}) {
+    if (options.live) this.clockLead = Date.parse(options.clock ?? IN_SESSION) - Date.now();
+  }
 
   /** After `kill` it takes the same port and data, and its clock has gone on meanwhile. */
   async start(): Promise<this> {
     const port = this.url ? new URL(this.url).port : '0';
     const command = ['server/src/cli/main.ts', 'serve', '--port', port, '--data', this.dataDir];
-    const child = spawn(process.execPath, ['--import', 'tsx', ...command, ...this.feedArgs()], {
+    const { live, env } = this.options;
+    const imports = ['--import', 'tsx', ...(live ? ['--import', SHIFT_CLOCK] : [])];
+    const child = spawn(process.execPath, [...imports, ...command, ...this.feedArgs()], {
       cwd: ROOT,
-      env: { ...process.env, DATABASE_URL: '', FEED_TOKEN, ...this.options.env },
+      env: {
+        ...process.env,
+        DATABASE_URL: '',
+        FEED_TOKEN,
+        CLOCK_LEAD_MS: `${this.clockLead}`,
+        ...env,
+      },
     });
     this.process = child;
     this.url = await new Promise<string>((ready, failed) => {
@@ -57,7 +70,8 @@ export class Server {
       child.stderr.on('data', read);
       child.on('close', () => failed(new Error(`The server did not start:\n${printed}`)));
     });
-    this.clockLead = Date.parse((await this.get<MarketClock>('/clock')).time) - Date.now();
+    if (!live)
+      this.clockLead = Date.parse((await this.get<MarketClock>('/clock')).time) - Date.now();
     // On a busy computer a cold voice misses the app's 2 s, and the device voice would speak.
     await (await fetch(`${this.url}/tts?voice=mandarin&text=1`)).arrayBuffer();
     return this;
@@ -119,12 +133,13 @@ export class Server {
   }
 
   private feedArgs(): string[] {
-    const { script, feed, clock = feed && IN_SESSION, args = [] } = this.options;
+    const { script, feed, live, clock = feed && IN_SESSION, args = [] } = this.options;
     if (script) {
       const file = join(this.folder, 'script.json');
       writeFileSync(file, JSON.stringify({ start: IN_SESSION, seconds: 600, ...script }));
       return ['--script', file, ...args];
     }
+    if (live) return ['--feed', 'push', ...args];
     const startAt = clock && this.url ? beijingIso(this.now()) : clock;
     return [...(feed ? ['--feed', feed] : []), ...(startAt ? ['--clock', startAt] : []), ...args];
   }
