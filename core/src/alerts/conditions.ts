@@ -75,7 +75,7 @@ const ON_ANOTHER_FIELD: Condition = {};
 
 export function conditionOf(
   rule: AlertRule,
-  quote: Quote,
+  { prevClose }: Quote,
   levels: DayLevels | undefined,
 ): Condition | Obstacle {
   const chosen = levelOf(rule);
@@ -86,9 +86,9 @@ export function conditionOf(
       return atPrice(chosen * 1000, direction);
     case 'GAIN_ABOVE':
     case 'LOSS_ABOVE': {
-      if (!quote.prevClose) return 'unknownField';
+      if (!prevClose) return 'unknownField';
       const percent = direction === 'up' ? 100 + chosen : 100 - chosen;
-      return atPrice((toMills(quote.prevClose) * percent) / 100, direction);
+      return atPrice((toMills(prevClose) * percent) / 100, direction);
     }
     case 'N_DAY_HIGH':
     case 'N_DAY_LOW': {
@@ -103,9 +103,13 @@ export function conditionOf(
       return levels.lastClose < average ? 'belowAverage' : pastPrice(average, direction);
     }
     default:
-      return measure(rule.type, quote) === undefined ? 'unknownField' : ON_ANOTHER_FIELD;
+      return ON_ANOTHER_FIELD;
   }
 }
+
+/** A quote that lacks what the alert watches shows its condition neither true nor false. */
+export const isUnknown = ({ type }: AlertRule, { trip }: Condition, quote: Quote): boolean =>
+  trip === undefined && measure(type, quote) === undefined;
 
 /** Whether the quote meets the condition. `seen` lets a level touched between two quotes count. */
 export function verdictOn(

@@ -9,17 +9,11 @@ import {
   timeOfDay,
 } from '../calendar';
 import type { DayLevels } from '../indicators';
-import { isOfToday, isTradeOfToday, keyOf } from '../market';
-import {
-  ALERT_TYPES,
-  levelOf,
-  type Alert,
-  type AlertChange,
-  type FeedKind,
-  type Quote,
-} from '../model';
-import { conditionOf, isPriceLevel, verdictOn } from './conditions';
+import { isOfToday, isTradeOfToday, keyOf, type History } from '../market';
+import { ALERT_TYPES, type Alert, type AlertChange, type FeedKind, type Quote } from '../model';
+import { isPriceLevel, isUnknown, verdictOn, type Condition } from './conditions';
 import { mayBeAdjustedAcross, reviewAfterAdjustment } from './exDividend';
+import { planFor, type Plan } from './plan';
 import { seenSchema, widened } from './reach';
 import { ruleOf, triggerIdOf, type Adjustment, type Trigger } from './trigger';
 
@@ -57,20 +51,15 @@ export const appliesTo = (alert: Alert, feed: FeedKind): boolean => (alert.madeO
 const wasSetAfterTheClose = ({ setAt }: Alert, now: number) =>
   setAt !== undefined && Date.parse(setAt) >= startOfDay(now) + MARKET_CLOSES;
 
-// The review depends only on the day's levels and the alert, so each pair is looked at once.
-const reviewed = new WeakMap<Alert, DayLevels>();
-
-function review(active: Alert[], { quote, now, levels }: Reading, judgement: Judgement): Alert[] {
-  // Before the auction a feed may still carry yesterday's previous close.
-  if (typeof levels !== 'object' || !quote.prevClose || timeOfDay(now) < AUCTION_OPENS)
-    return active;
-  const due = active.filter((alert) => isPriceLevel(alert.type) && reviewed.get(alert) !== levels);
-  if (due.length === 0) return active;
-  const basis = { date: beijingDate(now), prevClose: quote.prevClose };
-  const found = reviewAfterAdjustment(due, basis.prevClose, levels.history, basis.date);
-  for (const alert of due) if (!found?.alerts.includes(alert)) reviewed.set(alert, levels);
-  if (!found) return active;
-
+function review(
+  due: Alert[],
+  history: History,
+  { quote, now }: Reading,
+  judgement: Judgement,
+): Alert[] {
+  const basis = { date: beijingDate(now), prevClose: quote.prevClose ?? 0 };
+  const found = reviewAfterAdjustment(due, basis.prevClose, history, basis.date);
+  if (!found) return due;
   for (const alert of found.alerts) {
     judgement.changes.push({
       id: alert.id,
@@ -82,21 +71,48 @@ function review(active: Alert[], { quote, now, levels }: Reading, judgement: Jud
   const id = `EX_DIVIDEND:${keyOf(quote)}:${basis.date}:${found.alerts[0]?.id}`;
   judgement.adjustment = { id, code, market, time: now, paused: found.crossed.map(ruleOf) };
   judgement.mustSave = true;
-  return active.filter((alert) => !found.crossed.includes(alert));
+  return due.filter((alert) => !found.crossed.includes(alert));
+}
+
+function fire(
+  alert: Alert,
+  condition: Condition,
+  touched: boolean,
+  now: number,
+  judgement: Judgement,
+) {
+  const { id, code, market } = alert;
+  judgement.triggers.push({
+    id: triggerIdOf(alert),
+    alertId: id,
+    code,
+    market,
+    time: now,
+    rule: ruleOf(alert),
+    condition,
+    touched,
+  });
+  judgement.changes.push({
+    id,
+    lastTriggeredAt: beijingIso(now),
+    ...(alert.repeat === 'ONCE' && { state: 'TRIGGERED' }),
+  });
+  judgement.mustSave = true;
 }
 
 function judgeOne(
   alert: Alert,
+  { level, condition }: Plan,
   tracks: Map<string, Track>,
   reading: Reading,
   judgement: Judgement,
 ) {
   const { quote, now, levels } = reading;
+  if (timeOfDay(now) >= MARKET_CLOSES && wasSetAfterTheClose(alert, now)) return;
   const day = dayNumber(now);
-  const level = levelOf(alert);
   let track = tracks.get(alert.id);
   if (track?.type !== alert.type || track.level !== level) {
-    track = { type: alert.type, level, armed: true };
+    track = { type: alert.type, level, armed: true, seen: undefined };
     tracks.set(alert.id, track);
   }
   const seen = track.seen?.day === day ? track.seen : undefined;
@@ -109,36 +125,16 @@ function judgeOne(
 
   // While an alert waits, what it has seen stands still, so a touch meanwhile is not lost.
   if (levels === 'loading' && mayBeAdjustedAcross(alert, quote.prevClose, beijingDate(now))) return;
-  const condition = conditionOf(alert, quote, levels === 'loading' ? undefined : levels);
-  if (typeof condition === 'string') return;
+  if (typeof condition === 'string' || isUnknown(alert, condition, quote)) return;
   const verdict = verdictOn(alert, condition, quote, seen);
   const before = track.seen;
   track.seen = widened(before, quote, day);
-  if (verdict && track.seen !== before) judgement.mustSave = true;
+  if (track.armed === !!verdict || (verdict && track.seen !== before)) judgement.mustSave = true;
 
   if (verdict && (track.armed || alert.repeat === 'ONCE')) {
-    const { code, market } = alert;
-    const touched = verdict === 'touched';
-    judgement.triggers.push({
-      id: triggerIdOf(alert),
-      alertId: alert.id,
-      code,
-      market,
-      time: now,
-      rule: ruleOf(alert),
-      condition,
-      touched,
-    });
-    const lastTriggeredAt = beijingIso(now);
-    judgement.changes.push({
-      id: alert.id,
-      lastTriggeredAt,
-      ...(alert.repeat === 'ONCE' && { state: 'TRIGGERED' }),
-    });
+    fire(alert, condition, verdict === 'touched', now, judgement);
     if (alert.repeat === 'ONCE') tracks.delete(alert.id);
-    judgement.mustSave = true;
   }
-  if (track.armed !== !verdict) judgement.mustSave = true;
   track.armed = !verdict;
 }
 
@@ -155,12 +151,22 @@ export function judgeStock(
   const { quote, now, feed } = reading;
   const traded = isTradeOfToday(quote, now);
   if (!traded && !isOfToday(quote, now)) return judgement;
-  const active = alerts.filter((alert) => alert.state === 'ACTIVE' && appliesTo(alert, feed));
-  const standing = review(active, reading, judgement);
-  if (!traded) return judgement;
-  const closed = timeOfDay(now) >= MARKET_CLOSES;
-  for (const alert of standing) {
-    if (!closed || !wasSetAfterTheClose(alert, now)) judgeOne(alert, tracks, reading, judgement);
+  const levels = reading.levels === 'loading' ? undefined : reading.levels;
+  // Before the auction a feed may still carry yesterday's previous close.
+  const mayReview = levels && quote.prevClose && timeOfDay(now) >= AUCTION_OPENS;
+
+  let due: Alert[] | undefined;
+  for (const alert of alerts) {
+    if (alert.state !== 'ACTIVE' || !appliesTo(alert, feed)) continue;
+    const plan = planFor(alert, quote, levels);
+    if (mayReview && plan.awaitsReview) (due ??= []).push(alert);
+    else if (traded) judgeOne(alert, plan, tracks, reading, judgement);
+  }
+  if (!due || !levels) return judgement;
+  for (const alert of review(due, levels.history, reading, judgement)) {
+    const plan = planFor(alert, quote, levels);
+    plan.awaitsReview = false;
+    if (traded) judgeOne(alert, plan, tracks, reading, judgement);
   }
   return judgement;
 }

@@ -4,6 +4,7 @@ import type { Quote } from '../model';
 import {
   conditionOf,
   directionOf,
+  isUnknown,
   measure,
   verdictOn,
   type AlertRule,
@@ -35,6 +36,7 @@ export function outlookOf(
   const value = measure(rule.type, quote);
   const condition = conditionOf(rule, quote, levels);
   if (typeof condition === 'string') return { ...unjudged, value, waiting: condition };
+  if (isUnknown(rule, condition, quote)) return { ...unjudged, waiting: 'unknownField' };
 
   const { price, trip } = condition;
   const direction = directionOf(rule.type);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dayNumber } from '../calendar';
-import { WARM_UP, type DayLevels, type Oscillators } from '../indicators';
+import { blankOscillators, WARM_UP, type DayLevels, type Oscillators } from '../indicators';
 import { fromMills, isTradeOfToday } from '../market';
 import {
   eventTypesOf,
@@ -68,32 +68,50 @@ function widestBroken(
 // Keeps a float's error on a flat series from counting as a gap between two lines.
 const NOISE = 1e-9;
 
-/** Each cross as the bars that it needs and a lead that is above 0 once it has happened. */
-const CROSSES: readonly { type: Cross; bars: number; lead: (at: Oscillators) => number }[] = [
-  { type: 'MACD_GOLDEN_CROSS', bars: WARM_UP.macd, lead: (at) => at.dif - at.dea },
-  { type: 'MACD_DEAD_CROSS', bars: WARM_UP.macd, lead: (at) => at.dea - at.dif },
-  { type: 'KDJ_GOLDEN_CROSS', bars: WARM_UP.kdj, lead: (at) => at.k - at.d },
-  { type: 'KDJ_DEAD_CROSS', bars: WARM_UP.kdj, lead: (at) => at.d - at.k },
-  { type: 'RSI_ABOVE_80', bars: WARM_UP.rsi, lead: (at) => at.rsi - 80 },
-  { type: 'RSI_BELOW_20', bars: WARM_UP.rsi, lead: (at) => 20 - at.rsi },
+/** In the order of the bits that `sidesOf` sets. */
+const CROSSES: readonly Cross[] = [
+  'MACD_GOLDEN_CROSS',
+  'MACD_DEAD_CROSS',
+  'KDJ_GOLDEN_CROSS',
+  'KDJ_DEAD_CROSS',
+  'RSI_ABOVE_80',
+  'RSI_BELOW_20',
 ];
 
-function crossesAt(quote: Quote, levels: DayLevels): Cross[] {
-  const { folded } = levels;
-  const today = levels.oscillatorsAt(quote);
-  if (!folded || !today) return [];
-  const crosses: Cross[] = [];
-  for (const { type, bars, lead } of CROSSES) {
-    if (folded.count >= bars && lead(today) > NOISE && lead(folded.last) <= NOISE)
-      crosses.push(type);
-  }
-  return crosses;
+const sideOf = (above: number, below: number) => (above > NOISE ? 1 : below > NOISE ? 2 : 0);
+
+/** A bit for each cross whose far side the lines are on. An indicator that is warming up sets none. */
+function sidesOf({ dif, dea, k, d, rsi }: Oscillators, bars: number): number {
+  return (
+    (bars < WARM_UP.macd ? 0 : sideOf(dif - dea, dea - dif)) |
+    (bars < WARM_UP.kdj ? 0 : sideOf(k - d, d - k) << 2) |
+    (bars < WARM_UP.rsi ? 0 : sideOf(rsi - 80, 20 - rsi) << 4)
+  );
+}
+
+const NONE: readonly never[] = [];
+const scratch = blankOscillators();
+
+function newCrosses(
+  quote: Quote,
+  levels: DayLevels,
+  wanted: readonly string[],
+  reported: readonly string[],
+): readonly Cross[] {
+  const folded = wanted.length > 0 ? levels.folded : undefined;
+  const today = folded && levels.oscillatorsAt(quote, scratch);
+  if (!folded || !today) return NONE;
+  const crossed = sidesOf(today, folded.count) & ~sidesOf(folded.last, folded.count);
+  if (crossed === 0) return NONE;
+  return CROSSES.filter(
+    (type, bit) => crossed & (1 << bit) && !reported.includes(type) && wanted.includes(type),
+  );
 }
 
 export interface Signals {
   reported: Reported;
-  breakouts: Breakout[];
-  crosses: Cross[];
+  breakouts: readonly Breakout[];
+  crosses: readonly Cross[];
 }
 
 /**
@@ -109,25 +127,21 @@ export function judgeSignals(
   const day = dayNumber(now);
   const today = earlier?.seen.day === day ? earlier : undefined;
   const seen = widened(today?.seen, quote, day);
-  const { up = 0, down = 0, crosses: crossed = [] } = today ?? {};
-  if (!levels?.history.bars.length) {
-    return { reported: today ?? { seen, up, down, crosses: crossed }, breakouts: [], crosses: [] };
-  }
+  const before = today ?? { seen, up: 0, down: 0, crosses: [] };
+  if (!levels?.history.bars.length) return { reported: before, breakouts: NONE, crosses: NONE };
 
-  const high = widestBroken(quote, levels, 'up', wanted.up, up, today?.seen);
-  const low = widestBroken(quote, levels, 'down', wanted.down, down, today?.seen);
-  const crosses =
-    wanted.crosses.length > 0
-      ? crossesAt(quote, levels).filter(
-          (type) => wanted.crosses.includes(type) && !crossed.includes(type),
-        )
-      : [];
+  const high = widestBroken(quote, levels, 'up', wanted.up, before.up, today?.seen);
+  const low = widestBroken(quote, levels, 'down', wanted.down, before.down, today?.seen);
+  const crosses = newCrosses(quote, levels, wanted.crosses, before.crosses);
+  if (!high && !low && crosses.length === 0 && seen === before.seen) {
+    return { reported: before, breakouts: NONE, crosses };
+  }
   return {
     reported: {
       seen,
-      up: high?.days ?? up,
-      down: low?.days ?? down,
-      crosses: crosses.length > 0 ? [...crossed, ...crosses] : crossed,
+      up: high?.days ?? before.up,
+      down: low?.days ?? before.down,
+      crosses: [...before.crosses, ...crosses],
     },
     breakouts: [high, low].filter((breakout) => breakout !== undefined),
     crosses,

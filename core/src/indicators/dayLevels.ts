@@ -66,13 +66,13 @@ export class DayLevels {
   }
 
   /** MACD, KDJ and RSI with the quote as today's bar. */
-  oscillatorsAt({ price, high, low }: Quote): Oscillators | undefined {
+  oscillatorsAt({ price, high, low }: Quote, into?: Oscillators): Oscillators | undefined {
     const today = {
       close: price,
       high: Math.max(high ?? 0, price),
       low: Math.min(low || price, price),
     };
-    return this.folded && stepOscillators(this.folded, today);
+    return this.folded && stepOscillators(this.folded, today, into);
   }
 
   private inMills(price: number): number {

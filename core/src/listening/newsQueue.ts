@@ -160,7 +160,7 @@ export class NewsQueue {
     return {
       item,
       asked,
-      story: storyOf(item),
+      story: storyOf(item, this.isHeadlineOnly(item)),
       rank: (watched ? 0 : 2) + (item.kind === 'LIVE' ? 0 : 1),
       dueAt: mono + PATIENCE,
       expiresAt: Math.min(Date.parse(item.time), now) + LIFETIME,
@@ -168,11 +168,14 @@ export class NewsQueue {
     };
   }
 
+  private isHeadlineOnly({ kind }: NewsItem): boolean {
+    return kind !== 'LIVE' || this.situation.setup.settings.news.headlinesOnly;
+  }
+
   private cut({ item, cuts, asked }: Waiting, tongue: Tongue): string[] {
-    const { setup, now } = this.situation;
-    const headlineOnly = item.kind !== 'LIVE' || setup.settings.news.headlinesOnly;
     if (cuts[tongue]) return cuts[tongue];
-    const sentences = newsSentences(item, { tongue, headlineOnly });
+    const { now } = this.situation;
+    const sentences = newsSentences(item, { tongue, headlineOnly: this.isHeadlineOnly(item) });
     // Without its time, an old item that the user picked would sound like the market now.
     const time = Date.parse(item.time);
     const isOld = asked && sentences.length > 0 && now - time > OLD_AFTER;

@@ -35,12 +35,25 @@ export function changeOf({
 export const hasTraded = (quote: Quote): boolean =>
   quote.price > 0 && quote.open !== 0 && quote.volume !== 0;
 
+// The quotes of one refresh share a few timestamps, and parsing costs more than judging.
+const stamps = new Map<string, number>();
+
+/** A quote's time in milliseconds. */
+export function stampOf({ time }: Pick<Quote, 'time'>): number {
+  let stamp = stamps.get(time);
+  if (stamp === undefined) {
+    if (stamps.size >= 256) stamps.clear();
+    stamps.set(time, (stamp = Date.parse(time)));
+  }
+  return stamp;
+}
+
 export const isOfToday = (quote: Quote, now: number): boolean =>
-  dayNumber(Date.parse(quote.time)) === dayNumber(now);
+  dayNumber(stampOf(quote)) === dayNumber(now);
 
 /** A real trade of today, from the 09:25 match to the closing print. Only these are judged. */
 export function isTradeOfToday(quote: Quote, now: number): boolean {
-  const stamped = Date.parse(quote.time);
+  const stamped = stampOf(quote);
   const time = timeOfDay(stamped);
   return (
     dayNumber(stamped) === dayNumber(now) &&
