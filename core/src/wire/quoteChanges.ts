@@ -23,7 +23,10 @@ type Cell = z.infer<typeof cellSchema>;
 export const quoteChangeSchema = z.tuple([z.string(), z.number()], cellSchema);
 export type QuoteChange = z.infer<typeof quoteChangeSchema>;
 
-const plus = (value: number, difference: number) => fromMills(toMills(value) + toMills(difference));
+const plus = (value: number, difference: number) =>
+  Number.isInteger(value) && Number.isInteger(difference)
+    ? value + difference
+    : fromMills(toMills(value) + toMills(difference));
 
 function cellFor(before: Value, after: Value): Cell {
   if (before === after) return 0;

@@ -1,9 +1,4 @@
-import {
-  beijingDate,
-  MARKET_CLOSES,
-  previousTradingDay,
-  timeOfDay,
-} from '@stock-voice-alert/core/calendar';
+import { MARKET_CLOSES, timeOfDay } from '@stock-voice-alert/core/calendar';
 import { idOf } from '@stock-voice-alert/core/market';
 import type { Bar, StockKey } from '@stock-voice-alert/core/model';
 import { LRUCache } from 'lru-cache';
@@ -14,7 +9,6 @@ import type { MarketTime } from './marketTime';
 /** More than any indicator needs: two years. */
 export const MAX_BARS = 500;
 const CACHED_BARS = 300_000;
-const VOLUME_RATIO_DAYS = 5;
 
 /**
  * Daily bars. A whole market's do not stay in memory, so work out what is needed of them once,
@@ -27,7 +21,6 @@ export class BarStore {
     maxSize: CACHED_BARS,
     sizeCalculation: ({ bars }) => bars.length + 10,
   });
-  private readonly usualVolumes = new Map<StockKey, { revision: number; volume?: number }>();
   private readonly revisions = new Map<StockKey, number>();
   private latestRevision = 0;
   private commonRevision = 0;
@@ -68,23 +61,6 @@ export class BarStore {
     const merged = mergeBars(this.unsaved.get(key) ?? [], asDelivery(bars));
     this.unsaved.set(key, merged);
     this.revisions.set(key, ++this.latestRevision);
-  }
-
-  /** The mean volume of the five trading days before today, if the bars reach yesterday. */
-  usualVolume(key: StockKey): number | undefined {
-    const revision = this.revision(key);
-    const cached = this.usualVolumes.get(key);
-    if (cached?.revision === revision) return cached.volume;
-    const yesterday = beijingDate(previousTradingDay(this.clock.now(), this.clock.amendments));
-    const today = this.clock.today();
-    const past = this.of(key).filter(({ date }) => date < today);
-    const days = past.filter(({ volume }) => volume > 0).slice(-VOLUME_RATIO_DAYS);
-    const volume =
-      days.length === VOLUME_RATIO_DAYS && (past.at(-1)?.date ?? '') >= yesterday
-        ? days.reduce((sum, bar) => sum + bar.volume, 0) / VOLUME_RATIO_DAYS
-        : undefined;
-    this.usualVolumes.set(key, { revision, volume });
-    return volume;
   }
 
   forgetAll(): void {

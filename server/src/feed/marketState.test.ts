@@ -58,6 +58,19 @@ describe('ingest', () => {
     expect([limitUp, changePct, volumeRatio, turnoverRate]).toEqual(Array(4).fill(undefined));
   });
 
+  test("no quote waits for a whole market's bars to be read", async () => {
+    const { market, quote, advance } = await open();
+    const codes = Array.from({ length: 30 }, (_, index) => String(600_000 + index));
+    for (const code of codes) market.bars.add(`SH${code}`, LAST_WEEK);
+    const withRatio = () => {
+      advance(3);
+      market.ingest(codes.map((code) => quote(code, DAY)));
+      return market.quotes().filter(({ volumeRatio }) => volumeRatio).length;
+    };
+    expect(withRatio()).toBeLessThan(30);
+    await expect.poll(withRatio).toBe(30);
+  });
+
   test("takes the auction's price from the book", async () => {
     const { market, trade } = await open({ at: '2026-03-02T09:20:00+08:00' });
     trade('600000', { price: 0, prevClose: 10, bids: [[10.3, 900]], asks: [[10.3, 900]] });
@@ -148,6 +161,21 @@ describe('bars', () => {
       expect(closes(market)).toEqual(expected);
     },
   );
+
+  test('a feed that repeats or clears its figures after the close changes no bar', async () => {
+    const { market, trade, setTime, advance } = await open({ at: '2026-03-02T15:00:00+08:00' });
+    const cleared = { price: 0, prevClose: 10.5, volume: 0 };
+    trade('600000', DAY);
+    const revision = market.bars.revision('SH600000');
+    for (const fields of [DAY, cleared, cleared]) {
+      advance(3);
+      trade('600000', fields);
+    }
+    setTime('23:00');
+    trade('600036', cleared);
+    expect(market.bars.revision('SH600000')).toBe(revision);
+    expect(market.bars.of('SH600036')).toEqual([]);
+  });
 
   test('are adjusted for an ex-date from the day after it', async () => {
     const { market, trade, setTime } = await open({ at: '2026-03-02T15:00:00+08:00' });

@@ -3,6 +3,7 @@ import {
   beijingIso,
   CLOSING_AUCTION_OPENS,
   dayNumber,
+  hm,
   isTradingDay,
   MARKET_CLOSES,
   MINUTE,
@@ -10,7 +11,7 @@ import {
   DAY,
   timeOfDay,
 } from '@stock-voice-alert/core/calendar';
-import { keyOf, toMills } from '@stock-voice-alert/core/market';
+import { hasTraded, keyOf, toMills } from '@stock-voice-alert/core/market';
 import type { MarketClock, Quote, ServedQuote, StockKey } from '@stock-voice-alert/core/model';
 import type { Archive } from './archive';
 import { BarStore } from './barStore';
@@ -21,6 +22,7 @@ import { completed, impossibility } from './quoteRules';
 import { Sequence } from './sequence';
 import { SourceHealth } from './sourceHealth';
 import { Topic, type Unsubscribe } from './topic';
+import { UsualVolumes } from './usualVolumes';
 
 export interface QuoteUpdate {
   key: StockKey;
@@ -30,6 +32,8 @@ export interface QuoteUpdate {
   /** The quote that it replaces, which may be of an earlier day. */
   previous: ServedQuote | undefined;
 }
+
+type Stamped = Pick<QuoteUpdate, 'quote' | 'stamped'>;
 
 export interface Rejection {
   /** The row's place in the list, from 0. */
@@ -54,6 +58,9 @@ export interface MarketOptions extends ClockOptions {
 
 /** No other feed quotes this many stocks at once. */
 const WHOLE_MARKET_FROM = 3000;
+const BAR_FILES_IN_A_TURN = 10;
+/** The end of after-hours trading. Later, some feeds clear their figures for the next day. */
+const LAST_TRADE_BEFORE = hm(15, 31);
 const CLOCK_SKEW = 5 * MINUTE;
 
 const rethrow = (error: unknown) => {
@@ -68,14 +75,17 @@ export class MarketState {
   readonly sequence = new Sequence();
   readonly health = new SourceHealth();
 
-  private readonly latest = new Map<StockKey, { quote: ServedQuote; stamped: number }>();
+  private readonly latest = new Map<StockKey, Stamped>();
   private readonly batches: Topic<readonly QuoteUpdate[]>;
+  private readonly usualVolumes: UsualVolumes;
   private feedTime: number | undefined;
 
   constructor(private readonly options: MarketOptions) {
     const { archives = [], onError = rethrow } = options;
     this.clock = new MarketTime(options, onError);
     this.bars = new BarStore(this.clock, archives);
+    const readsInATurn = archives.length > 0 ? BAR_FILES_IN_A_TURN : Infinity;
+    this.usualVolumes = new UsualVolumes(this.bars, this.clock, readsInATurn, onError);
     this.batches = new Topic(onError);
     this.stocks.load(archives);
   }
@@ -127,11 +137,14 @@ export class MarketState {
       const quote = completed(given, stamped, seq, {
         listing: this.stocks.add(given, key),
         earlier: sameDay ? last.quote : undefined,
-        usualVolume: () =>
-          dayNumber(stamped) === dayNumber(now) ? this.bars.usualVolume(key) : undefined,
+        usualVolume:
+          given.volumeRatio === undefined && dayNumber(stamped) === dayNumber(now)
+            ? this.usualVolumes.of(key)
+            : undefined,
       });
       if (last?.stamped === stamped && isDeepStrictEqual(quote, { ...last.quote, seq })) return;
-      if (timeOfDay(stamped) >= MARKET_CLOSES) this.closeDay(key, quote, stamped);
+      if (timeOfDay(stamped) >= MARKET_CLOSES)
+        this.closeDay(key, { quote, stamped }, sameDay ? last : undefined);
       batch.push(this.store(key, quote, stamped));
     });
     if (batch.length > 0) this.batches.publish(batch);
@@ -157,20 +170,29 @@ export class MarketState {
     return { key, quote, stamped, previous };
   }
 
-  private closeDay(key: StockKey, quote: Quote, stamped: number): void {
+  private closeDay(key: StockKey, { quote, stamped }: Stamped, earlier?: Stamped): void {
     const bar = isTradingDay(stamped, this.clock.amendments) ? barOf(quote) : undefined;
-    if (bar) this.bars.add(key, [bar]);
+    if (!bar) return;
+    const recorded = earlier && timeOfDay(earlier.stamped) >= MARKET_CLOSES;
+    if (recorded && isDeepStrictEqual(bar, barOf(earlier.quote))) return;
+    // A quote with no trades marks a suspension only where nothing says otherwise.
+    const isDay =
+      hasTraded(quote) ||
+      (timeOfDay(stamped) < LAST_TRADE_BEFORE &&
+        !(earlier && hasTraded(earlier.quote)) &&
+        this.bars.of(key).at(-1)?.date !== bar.date);
+    if (isDay) this.bars.add(key, [bar]);
   }
 
   /**
    * A day with no closing print gets its bar only once the next day's previous close confirms it.
    * A wrong close would look like a dividend, and rescale the stock's whole history.
    */
-  private closeLate(key: StockKey, last: { quote: Quote; stamped: number }, next: Quote): void {
+  private closeLate(key: StockKey, last: Stamped, next: Quote): void {
     const time = timeOfDay(last.stamped);
     const nearTheBell = time >= CLOSING_AUCTION_OPENS - 5 * MINUTE && time < MARKET_CLOSES;
     if (nearTheBell && toMills(next.prevClose ?? 0) === toMills(last.quote.price)) {
-      this.closeDay(key, last.quote, last.stamped);
+      this.closeDay(key, last);
     }
   }
 }

@@ -45,7 +45,7 @@ export interface Known {
   listing: Listing;
   /** The stock's previous quote, if it is of the same day. */
   earlier: Quote | undefined;
-  usualVolume: () => number | undefined;
+  usualVolume: number | undefined;
 }
 
 // Written out, because a spread that then gains fields is several times slower to make and to read.
@@ -120,9 +120,8 @@ function completeRatios(quote: Quote, stamped: number, { usualVolume }: Known): 
   }
   if (volume === undefined) return;
   if (floatShares) quote.turnoverRate ??= roundTo((volume / floatShares) * 100, 2);
-  const usual = volume > 0 && quote.volumeRatio === undefined ? usualVolume() : undefined;
-  if (usual) {
+  if (volume > 0 && usualVolume) {
     const minutes = Math.max(tradingElapsed(stamped) / MINUTE, 1);
-    quote.volumeRatio = roundTo(volume / minutes / (usual / MINUTES_IN_A_DAY), 2);
+    quote.volumeRatio ??= roundTo(volume / minutes / (usualVolume / MINUTES_IN_A_DAY), 2);
   }
 }

@@ -1,39 +1,51 @@
+import { keyOf } from '@stock-voice-alert/core/market';
 import type { ServedQuote, StockKey } from '@stock-voice-alert/core/model';
 import { changeBetween } from '@stock-voice-alert/core/wire';
 import type { MarketState } from './marketState';
 
-interface Texts {
-  quote: ServedQuote;
-  previous?: ServedQuote;
-  whole?: string;
-  change?: string;
-}
+/** A stock's latest quote as JSON. Thousands of listeners may want it, so each form is made once. */
+export class QuoteText {
+  private lean: string | undefined;
+  private change: string | undefined;
+  private previous: ServedQuote | undefined;
 
-/** The latest quotes as JSON. Thousands of listeners may want the same one, so each is made once. */
-export class QuoteTexts {
-  private readonly texts = new Map<StockKey, Texts>();
+  constructor(public quote: ServedQuote) {}
 
-  constructor(market: MarketState) {
-    market.onQuotes((batch) => {
-      for (const { key, quote, previous } of batch) this.texts.set(key, { quote, previous });
-    });
+  update(quote: ServedQuote, previous?: ServedQuote): void {
+    this.quote = quote;
+    this.previous = previous;
+    this.lean = this.change = undefined;
   }
 
   /**
    * Without the order book and the float. For a client that has everything up to `heldSeq`, and
    * so has the quote before this one, only the change.
    */
-  of(key: StockKey, quote: ServedQuote, heldSeq = -1): string {
-    let texts = this.texts.get(key);
-    if (texts?.quote !== quote) this.texts.set(key, (texts = { quote }));
-    if (texts.previous && texts.previous.seq <= heldSeq) {
-      return (texts.change ??= JSON.stringify(changeBetween(texts.previous, quote)));
+  text(heldSeq = -1): string {
+    const { quote, previous } = this;
+    if (previous && previous.seq <= heldSeq) {
+      return (this.change ??= JSON.stringify(changeBetween(previous, quote)));
     }
-    return (texts.whole ??= JSON.stringify({
+    return (this.lean ??= JSON.stringify({
       ...quote,
       bids: undefined,
       asks: undefined,
       floatShares: undefined,
     }));
   }
+}
+
+/** Follows the market, with one lasting entry for each quoted stock. */
+export function quoteTexts(market: MarketState): ReadonlyMap<StockKey, QuoteText> {
+  const texts = new Map<StockKey, QuoteText>();
+  function update(key: StockKey, quote: ServedQuote, previous?: ServedQuote) {
+    const known = texts.get(key);
+    if (known) known.update(quote, previous);
+    else texts.set(key, new QuoteText(quote));
+  }
+  for (const quote of market.quotes()) update(keyOf(quote), quote);
+  market.onQuotes((batch) =>
+    batch.forEach(({ key, quote, previous }) => update(key, quote, previous)),
+  );
+  return texts;
 }

@@ -22,6 +22,6 @@ export const barsRoutes: Service = (app, { market }) => {
     return market.bars
       .of(code)
       .slice(-days)
-      .map((bar) => ({ ...stock, ...bar }));
+      .map((bar) => ({ code: stock.code, market: stock.market, ...bar }));
   });
 };

@@ -5,7 +5,7 @@ import {
 } from '@stock-voice-alert/core/model';
 import { z } from 'zod';
 import type { Service } from '../context';
-import { QuoteTexts } from '../feed/quoteTexts';
+import { quoteTexts } from '../feed/quoteTexts';
 import { isAfter } from '../feed/sequence';
 import { WaitingRoom } from '../feed/waitingRoom';
 import { errorSchema } from '../http/errors';
@@ -27,7 +27,7 @@ const schema = {
 };
 
 export const quotesRoutes: Service = (app, { market, source }) => {
-  const texts = new QuoteTexts(market);
+  const texts = quoteTexts(market);
   const room = new WaitingRoom<void>();
   market.onQuotes(() => room.announce());
   // The reply carries the clock, so a new phase or day is news to every listener.
@@ -37,20 +37,21 @@ export const quotesRoutes: Service = (app, { market, source }) => {
   app.get('/quotes', { schema }, async ({ query }, reply) => {
     const { codes, since, wait, full, changes } = query;
     source.asked?.(codes);
-    const newer = (key: StockKey) => {
-      const quote = market.quote(key);
-      return quote && isAfter(quote, since) ? quote : undefined;
+    // Looking the stocks up before the wait leaves less to do when everyone is woken at once.
+    const entries = codes.map((key) => texts.get(key));
+    const newer = (key: StockKey, index: number) => {
+      const entry = (entries[index] ??= texts.get(key));
+      return entry && isAfter(entry.quote, since) ? entry : undefined;
     };
     if (since && !codes.some(newer)) {
       await room.hold(() => codes.some(newer), { wait, signal: hangUpSignal(reply) });
     }
     // Clients take the header's `seq` as their next `since`, so nothing is awaited from here on.
     const heldSeq = changes && since && 'seq' in since ? since.seq : undefined;
-    const rows: string[] = [];
-    for (const key of codes) {
-      const quote = newer(key);
-      if (quote) rows.push(full ? JSON.stringify(quote) : texts.of(key, quote, heldSeq));
-    }
+    const rows = codes
+      .map(newer)
+      .filter((entry) => entry !== undefined)
+      .map((entry) => (full ? JSON.stringify(entry.quote) : entry.text(heldSeq)));
     reply
       .header(MARKET_CLOCK_HEADER, JSON.stringify(market.describeClock()))
       .type('application/json; charset=utf-8')

@@ -12,6 +12,8 @@ export interface Glyph {
   usual: string[];
   /** Every pinyin that it has, as names often take a rare one. */
   any: string[];
+  /** Every character that it can be typed with first. */
+  firsts: string;
 }
 
 const PLAIN = { toneType: 'none', type: 'array' } as const;
@@ -37,7 +39,8 @@ function describe(character: string) {
   const known = characters.get(character);
   if (known) return known;
   const readings = polyphonic(character, PLAIN).flat();
-  const described = { folded: simplify(character), any: [...new Set(readings.flatMap(spellings))] };
+  const [folded, any] = [simplify(character), [...new Set(readings.flatMap(spellings))]];
+  const described = { folded, any, firsts: folded + any.map((reading) => reading[0]).join('') };
   characters.set(character, described);
   return described;
 }
@@ -46,8 +49,8 @@ export function spell(name: string): Glyph[] {
   const written = significant(name);
   const readings = pinyin(written.join(''), PLAIN);
   return written.map((character, index) => ({
-    ...describe(character),
     usual: spellings(readings[index] ?? character),
+    ...describe(character),
   }));
 }
 
@@ -58,7 +61,7 @@ export function spell(name: string): Glyph[] {
 export function typedUpTo(name: Glyph[], at: number, query: string, by: 'usual' | 'any'): number {
   if (query === '') return at;
   const glyph = name[at];
-  if (!glyph) return -1;
+  if (!glyph?.firsts.includes(query.charAt(0))) return -1;
   const after = (typed: number) => typedUpTo(name, at + 1, query.slice(typed), by);
   if (query.startsWith(glyph.folded)) return after(glyph.folded.length);
   let furthest = -1;

@@ -17,6 +17,8 @@ interface Spelled {
   glyphs: Glyph[];
   /** How many glyphs the status mark takes. */
   mark: number;
+  /** The `firsts` of all its glyphs, which rule out most names at a glance. */
+  firsts: string;
 }
 
 function fitBy({ glyphs, mark }: Spelled, query: string, by: 'usual' | 'any'): number {
@@ -31,6 +33,7 @@ function fitBy({ glyphs, mark }: Spelled, query: string, by: 'usual' | 'any'): n
 }
 
 function nameFit(name: Spelled, query: string): number {
+  if (!name.firsts.includes(query.charAt(0))) return FIT.none;
   const byAny = fitBy(name, query, 'any');
   return byAny === FIT.none ? byAny : Math.min(byAny + RARE_READING, fitBy(name, query, 'usual'));
 }
@@ -76,7 +79,12 @@ export class StockSearch {
   spelled(name: string): Spelled {
     let spelled = this.names.get(name);
     if (!spelled) {
-      spelled = { glyphs: spell(name), mark: fold(STATUS_MARK.exec(name)?.[0] ?? '').length };
+      const glyphs = spell(name);
+      spelled = {
+        glyphs,
+        firsts: glyphs.map(({ firsts }) => firsts).join(''),
+        mark: fold(STATUS_MARK.exec(name)?.[0] ?? '').length,
+      };
       this.names.set(name, spelled);
     }
     return spelled;

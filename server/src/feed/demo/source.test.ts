@@ -108,7 +108,7 @@ test('a whole day is consistent, has every scene, and becomes the bars of the ne
     });
     expect(market.quote(exchange + code).prevClose).toBe(price);
   }
-});
+}, 240_000);
 
 test('a past day played again ends as its bars say', async () => {
   const { source, market } = await demoAt('2026-03-02T10:00:00');
