@@ -98,7 +98,7 @@ export function newsSentences(
   { tongue, headlineOnly }: { tongue: Tongue; headlineOnly: boolean },
 ): string[] {
   const own = item.wordings?.[tongue];
-  const chinese = own ? tongue !== 'en' : isChinese(item.title + item.body);
+  const chinese = own ? tongue !== 'en' : isChinese(item);
   return readPart(own ?? item, chinese, headlineOnly)
     .flatMap((sentence) => fitted(sentence, (chinese ? CHINESE : ENGLISH).piece))
     .map((piece) => (own ? piece : inScript(piece, tongue)));

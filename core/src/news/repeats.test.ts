@@ -40,3 +40,8 @@ it.each([
 ])('%s is not repeated by %s', (earlier, later) => {
   expect(isSameStory(story(earlier), story(later))).toBe(false);
 });
+
+it('judges news that is read as a headline by its headline', () => {
+  const hot = (body) => storyOf({ id: 'n', kind: 'HOT', time: '', title: '央行宣布降准', body });
+  expect(isSameStory(hot('下调0.5个百分点。'), hot('释放资金约1万亿元。'))).toBe(true);
+});

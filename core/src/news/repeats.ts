@@ -24,9 +24,9 @@ function abridges(earlier: string, later: string): boolean {
   return at === later.length;
 }
 
-/** What an item tells, as a short text to store and later hand to `isSameStory`. */
-export const storyOf = (item: NewsItem): string =>
-  readPart(item, isChinese(item.title + item.body), false)
+/** What is heard of an item, as a short text to store and later hand to `isSameStory`. */
+export const storyOf = (item: NewsItem, headlineOnly = item.kind !== 'LIVE'): string =>
+  readPart(item, isChinese(item), headlineOnly)
     .flatMap(clausesOf)
     .map(gistOf)
     .filter(Boolean)

@@ -48,7 +48,8 @@ function breakCost(text: string, at: number): number {
   if (/[，,;]/.test(before)) return 4;
   if (/[：:]/.test(before)) return 6;
   if (before === '、') return 35;
-  if (before === ' ' || before === CLOSING_QUOTE || text.charAt(at) === OPENING_QUOTE) return 80;
+  if (before === ' ') return 180;
+  if (before === CLOSING_QUOTE || text.charAt(at) === OPENING_QUOTE) return 80;
   if (before === '的' || BEGINS_A_PHRASE.test(text.slice(at, at + 2))) return 100;
   if (/\d/.test(text.charAt(at)) || /[%元]|公司|集团|表示|宣布|预计/.test(text.slice(at - 2, at)))
     return 140;

@@ -1,3 +1,4 @@
+import type { NewsItem } from '../model';
 import { plainText } from './plainText';
 import { inChineseWords, inEnglishWords, withPlainFigures } from './signs';
 import { withoutWireMarks } from './wireMarks';
@@ -11,9 +12,15 @@ const UNSAYABLE = /[^\p{L}\p{N}\s%.,;:!?'’‘“”"、。，；：！？·&/$
 
 export const hasWords = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
 
+/** Markup is stripped twice, since some wires escape theirs. */
+const openingOf = (markup: string): string =>
+  withoutWireMarks(withPlainFigures(plainText(plainText(markup).slice(0, OPENING_LENGTH))));
+
 /** A few Chinese names do not make an English story Chinese, nor the other way round. */
-export const isChinese = (text: string): boolean =>
-  (text.match(HAN)?.length ?? 0) > (text.match(/\b[a-z]{2,}\b/g)?.length ?? 0);
+export function isChinese({ title, body }: Pick<NewsItem, 'title' | 'body'>): boolean {
+  const text = `${openingOf(title)} ${openingOf(body)}`;
+  return (text.match(HAN)?.length ?? 0) > (text.match(/\b[a-z]{2,}\b/g)?.length ?? 0);
+}
 
 const withChinesePauses = (text: string): string =>
   text
@@ -27,6 +34,7 @@ const withChinesePauses = (text: string): string =>
       '',
     )
     .replace(/[①-⑳]/g, '；')
+    .replace(/(?<=^|\n)[【[]([^【】[\]\n]{1,4})[】\]]/g, '$1，')
     .replace(/(?<=^|\n)[【[]([^【】[\]\n]*)[】\]]/g, '$1\n')
     // A short aside reads as part of its phrase; a longer one is set off by pauses.
     .replace(/[(（]([\p{Script=Han}]{1,4}|[A-Za-z]{1,6}|[TN]加\d)[)）]/gu, '$1')
@@ -64,7 +72,7 @@ const withEnglishPauses = (text: string): string =>
 
 /** The opening of a title or body with nothing left in it that a voice should not say. */
 export function speakable(markup: string, chinese: boolean): string {
-  const story = withoutWireMarks(withPlainFigures(plainText(markup).slice(0, OPENING_LENGTH)));
+  const story = openingOf(markup);
   return chinese
     ? withChinesePauses(inChineseWords(story))
     : withEnglishPauses(inEnglishWords(story));

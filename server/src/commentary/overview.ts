@@ -73,6 +73,9 @@ export interface MarketView {
   amountYesterday(stock: Quote): number | undefined;
 }
 
+const isMover = (quote: Quote, changePct: number): quote is Mover =>
+  quote.changePct === changePct && quote.change !== undefined;
+
 const sum = (values: readonly number[]) => values.reduce((total, value) => total + value, 0);
 
 /** How far behind the clock a trade is, in trading time. Before the closing print, it is no close. */
@@ -129,7 +132,8 @@ export function overviewOf(view: MarketView): Overview {
     const board = boardOf(quote);
     if (!moved || board === 'fund' || lag > STOCK_FRESH_FOR) continue;
     if (board !== 'index') {
-      stocks.push({ ...quote, ...moved });
+      // Copying every quote of a whole market would be most of the work.
+      stocks.push(isMover(quote, moved.changePct) ? quote : { ...quote, ...moved });
       leastLag = Math.min(leastLag, lag);
       continue;
     }

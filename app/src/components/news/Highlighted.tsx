@@ -27,5 +27,11 @@ export function Highlighted({ text, ...look }: Omit<TextProps, 'children'> & { t
 }
 
 const useStyles = makeStyles((colors) => ({
-  watched: { color: colors.brand, backgroundColor: colors.tint.brand, fontWeight: '600' },
+  // Green letters would read as a falling price.
+  watched: {
+    color: colors.text,
+    backgroundColor: colors.tint.brand,
+    fontWeight: '600',
+    textDecorationLine: 'underline',
+  },
 }));
