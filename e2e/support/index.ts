@@ -15,7 +15,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern for dependencies.
   serve: async ({}, use) => {
     const servers: Server[] = [];
     await use((options) => {

@@ -187,6 +187,29 @@ it('waits after unplugging until Play is pressed', async () => {
   expect(heard(ROUND).length).toBeGreaterThan(1);
 });
 
+it('shows a pause when the system will not let the bed start', async () => {
+  setAppState('active');
+  runtime.commands.stop();
+  await phone.run(1);
+  phone.refusesFocus = true;
+  runtime.commands.play();
+  await phone.run(10);
+  expect(store.getState().listening.paused).toBe(true);
+
+  phone.refusesFocus = false;
+  runtime.commands.play();
+  await phone.run(10);
+  expect([store.getState().listening.paused, bed()?.paused]).toEqual([false, false]);
+});
+
+it('does not take a clip that never started for heard', async () => {
+  await phone.run(3);
+  phone.refusesFocus = true;
+  trade(9.49);
+  await phone.run(12);
+  expect(heard(ALERT)).toMatchObject([{ voice: 'device' }]);
+});
+
 it('keeps the bed at its lowest under Mute', async () => {
   runtime.commands.setMuted(true);
   await phone.run(1);

@@ -14,6 +14,8 @@ export const phone = {
   /** Answers a request now, or is asked again a moment later if it gives nothing. */
   serve: (() => 'refused') as (url: URL, waited: number) => Answer | 'refused' | undefined,
   requests: 0,
+  /** Android then ignores `play` without a word. */
+  refusesFocus: false,
 
   after(ms: number, run: () => void) {
     phone.due.push({ at: phone.time + ms, run });
@@ -34,7 +36,7 @@ export const phone = {
   },
 
   reset() {
-    Object.assign(phone, { time: 0, due: [], heard: [], requests: 0 });
+    Object.assign(phone, { time: 0, due: [], heard: [], requests: 0, refusesFocus: false });
     phone.players.clear();
     phone.files.clear();
   },
@@ -66,7 +68,7 @@ class Player {
   }
 
   play() {
-    if (!this.paused) return;
+    if (!this.paused || phone.refusesFocus) return;
     this.paused = false;
     const run = ++this.run;
     const text = phone.files.get(String(this.source));

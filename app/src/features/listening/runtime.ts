@@ -118,6 +118,7 @@ export class Runtime {
   }
 
   private tick() {
+    this.bed.tick();
     this.player.tick();
     this.listener?.tick(performance.now());
     const { onAir, sentence } = this.store.getState().listening;

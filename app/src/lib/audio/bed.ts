@@ -1,8 +1,10 @@
 import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { Platform } from 'react-native';
 import bedSound from '../../../assets/sounds/bed.wav';
 import { setAudioMode } from './audioMode';
 
 const BEAT_MS = 250;
+const LONGEST_START_MS = 5000;
 
 export interface BedEvents {
   /** Comes from native code a few times a second, also while JavaScript timers are frozen. */
@@ -26,6 +28,7 @@ export class Bed {
   private player?: AudioPlayer;
   private state?: BedState;
   private sounding: 'starting' | 'yes' | 'held' = 'starting';
+  private openedAt = 0;
 
   constructor(private readonly events: BedEvents) {
     void setAudioMode(false);
@@ -35,10 +38,18 @@ export class Bed {
     const before = this.state;
     this.state = state;
     if (!state.onAir) return this.close();
-    if (!this.player) return void this.open(state);
-    if (state.volume !== before?.volume) this.player.volume = state.volume;
-    // Only the user's Play gets here. Restarting unasked would talk over a call, or to the whole bus.
-    if (before?.paused && !state.paused) this.player.play();
+    // Only the user's Play starts it over. Doing so unasked would talk over a call, or to a whole bus.
+    if (this.sounding === 'held' && before?.paused && !state.paused) this.close();
+    if (!this.player) void this.open(state);
+    else if (state.volume !== before?.volume) this.player.volume = state.volume;
+  }
+
+  /** A phone whose bed never started would fall silent once locked, so that shows as a pause. */
+  tick(): void {
+    if (!this.player || this.sounding !== 'starting' || Platform.OS === 'web') return;
+    if (performance.now() - this.openedAt < LONGEST_START_MS) return;
+    this.sounding = 'held';
+    this.events.held();
   }
 
   close(): void {
@@ -60,6 +71,7 @@ export class Bed {
     });
     this.player = player;
     this.sounding = 'starting';
+    this.openedAt = performance.now();
     player.loop = true;
     player.volume = volume;
     player.addListener('playbackStatusUpdate', (status) => {
