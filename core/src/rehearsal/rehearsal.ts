@@ -43,6 +43,7 @@ export class Rehearsal {
   private readonly log = new Map<string, { at: number; entry: LogEntry }>();
   private readonly heard: Line[] = [];
   private awake = false;
+  private inCall = false;
 
   /** `alterHost` lets a test make the phone misbehave. */
   constructor(
@@ -143,6 +144,7 @@ export class Rehearsal {
   private open(): Listener {
     const stored = memorySchema.parse(JSON.parse(JSON.stringify(this.memory)));
     this.listener = new Listener(this.host, this.setup, stored);
+    if (this.inCall) this.listener.pause('call');
     this.settle();
     return this.listener;
   }
@@ -166,6 +168,7 @@ export class Rehearsal {
 
   private perform(action: Action): void {
     const { listener, server, voice } = this;
+    if (action.startsWith('call-')) this.inCall = action === 'call-start';
     if (action === 'play') listener.play();
     else if (action === 'stop') listener.stop();
     else if (action === 'call-start') listener.pause('call');

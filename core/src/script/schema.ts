@@ -56,7 +56,7 @@ const record = <Schema extends z.ZodType>(schema: Schema, defaults: object = {})
 const STEP_KINDS = ['quote', 'event', 'news', 'remove', 'do'] as const;
 
 const stepSchema = z
-  .strictObject({
+  .object({
     at: z.number(),
     quote: record(quoteSchema.partial().required({ code: true, market: true })).optional(),
     event: record(marketEventSchema.partial({ id: true, time: true }), { text: '' }).optional(),
