@@ -27,6 +27,24 @@ function codeInCell(cell: string) {
   return codeIn(/^[1-9]\d{0,3}$/.test(text) ? text.padStart(6, '0') : text);
 }
 
+const ROWS_AS_EVIDENCE = 20;
+
+/** Under a header in another encoding: the first column that is mostly codes, and not row numbers. */
+function columnOfCodes(lines: readonly string[], delimiter: string): number {
+  const [header = [], ...below] = lines
+    .slice(0, ROWS_AS_EVIDENCE)
+    .map((line) => cellsOf(line, delimiter));
+  const rows = below.filter((row) => row.some((cell) => /\d/.test(cell)));
+  const fitting = [...header.keys()].filter(
+    (at) =>
+      !codeInCell(header[at] ?? '') &&
+      rows.filter((row) => codeInCell(row[at] ?? '')).length > rows.length / 2 &&
+      rows.some((row, index) => row[at] !== String(index + 1)),
+  );
+  const withWholeCode = fitting.find((at) => at < 3 && rows.some((row) => codeIn(row[at] ?? '')));
+  return withWholeCode ?? fitting[0] ?? -1;
+}
+
 function layoutIn(lines: readonly string[], line: number, delimiter: string): Layout | undefined {
   const header = lines[line] ?? '';
   const names = cellsOf(header, delimiter).map((cell) =>
@@ -41,20 +59,12 @@ function layoutIn(lines: readonly string[], line: number, delimiter: string): La
     find(HEADERS.nickname),
     find(HEADERS.market),
   ];
-  let code = find(HEADERS.code);
+  const isUnreadable = isGarbled(header) && names.length > 1 && !/\d{6}/.test(header);
+  const code =
+    isUnreadable && find(HEADERS.code) < 0
+      ? columnOfCodes(lines.slice(line), delimiter)
+      : find(HEADERS.code);
   const isAlone = names.length === 1 && delimiter === DELIMITERS[0];
-  if (code < 0 && isGarbled(header) && names.length > 1 && !/\d{6}/.test(header)) {
-    // The header is in another encoding, so the first column of codes stands in for its name.
-    const rows = lines
-      .slice(line + 1)
-      .filter((row) => /\d/.test(row))
-      .map((row) => cellsOf(row, delimiter));
-    code = names.findIndex(
-      (_, at) =>
-        rows.every((row) => codeInCell(row[at] ?? '')) &&
-        rows.some((row, index) => row[at] !== String(index + 1)),
-    );
-  }
   const isHeader = (code >= 0 || name >= 0) && (names.length > 1 || isAlone) && !names.some(codeIn);
   return isHeader ? { code, name, nickname, market, delimiter, line } : undefined;
 }

@@ -1,6 +1,6 @@
 import { mentionsInText } from './freeText';
 import { mentionsInTable } from './listTable';
-import type { Mention } from './mention';
+import { isGarbled, type Mention } from './mention';
 
 /** In characters: an export of a hundred stocks with every column is a twentieth of this. */
 export const MAX_LIST_LENGTH = 1_000_000;
@@ -12,8 +12,9 @@ export type ListRefusal = 'tooLong' | 'notText';
 /** Finds the stocks that a pasted or exported list mentions, in its order. */
 export function parseWatchlist(text: string): Mention[] | ListRefusal {
   if (text.length > MAX_LIST_LENGTH) return 'tooLong';
-  if (text.includes('\0')) return 'notText';
+  if (text.includes('\0') && isGarbled(text)) return 'notText';
   const lines = text
+    .replaceAll('\0', '')
     .replace(/[\uFEFF\u200B-\u200F\u2060]/g, '')
     .split(/[\r\n]+/)
     .filter((line) => line.trim() !== '');

@@ -53,12 +53,15 @@ describe('tables', () => {
     ['Code\n2\n858.0\n600000', 'SZ000002 SZ000858 SH600000'],
     ['代码;名称\n000001;上证指数', 'SH000001'],
     ['symbol\texchange\n000001\tSSE', 'SH000001'],
+    ['代码,名称\n600000,浦发银行\0', 'SH600000'],
     ['名称,现价\n贵州茅台,1500', 'SH600519'],
     [`${NAME}\t${CODE}\n${BANK}\tSZ000001\n${BANK}\t600000`, 'SZ000001 SH600000'],
     [`${NAME},${CODE},${NAME}\n1,2,${BANK}\n2,600000,${BANK}`, 'SZ000002 SH600000'],
   ])('reads %j', (text, keys) => expect(keysOf(text).join(' ')).toBe(keys));
 
   it('reports a row that names no stock', () => {
+    const garbled = `${CODE},${NAME}\nnone,${BANK}\n1,${BANK}\n2,${BANK}\n600000,${BANK}`;
+    expect(keysOf(garbled)).toEqual(['SZ000001', 'SZ000002', 'SH600000', 'unrecognised none']);
     expect(keysOf('代码,名称\n600000,浦发银行\n00700,腾讯控股')).toEqual([
       'SH600000',
       'unrecognised 00700 腾讯控股',
@@ -97,5 +100,5 @@ describe('export', () => {
 it('refuses what is too long or not text', () => {
   expect(parseWatchlist('1'.repeat(MAX_LIST_LENGTH + 1))).toBe('tooLong');
   expect(parseWatchlist('600000,'.repeat(1001))).toBe('tooLong');
-  expect(parseWatchlist('PK\x03\x04\0\0')).toBe('notText');
+  expect(parseWatchlist('PK\x03\x04\0\0\uFFFD')).toBe('notText');
 });

@@ -27,6 +27,8 @@ export interface Source {
   stop?(): void | Promise<void>;
   /** Hears which stocks listeners ask for. */
   asked?(keys: readonly StockKey[]): void;
+  /** Waits a few seconds for the bars of a stock that has none, if they are on their way. */
+  firstBars?(key: StockKey): Promise<void>;
   /** Only the demo market can play a past trading day again. */
   pastDay?(date: string): PastDay;
 }

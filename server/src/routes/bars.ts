@@ -16,8 +16,9 @@ const schema = {
   response: { 200: z.array(stockIdSchema.extend(barSchema.shape)), '4xx': errorSchema },
 };
 
-export const barsRoutes: Service = (app, { market }) => {
-  app.get('/bars', { schema }, ({ query: { code, days } }) => {
+export const barsRoutes: Service = (app, { market, source }) => {
+  app.get('/bars', { schema }, async ({ query: { code, days } }) => {
+    if (market.bars.of(code).length === 0) await source.firstBars?.(code);
     const stock = idOf(code);
     return market.bars
       .of(code)

@@ -45,12 +45,11 @@ export function stockOf({ code, market, name, mayLackZeros, indexes }: CodeCell)
 
 /** Finds the stock in names such as `002537.SZ_1m.tsv`, `SH#600000.txt` and `600000.csv`. */
 export function stockInFileName(fileName: string): StockId | undefined {
-  const [, before, code = '', after] =
-    /(?:(sh|sz|bj)[#._-]?|^)(\d{6})(?!\d)(?:[._]([a-z]+))?/i.exec(fileName) ??
+  const [, before, code, after] =
+    /(sh|sz|bj)[#._-]?(\d{6})(?!\d)/i.exec(fileName) ??
     /(?<!\d)()(\d{6})[._](sh|sz|bj|ss|xshg|xshe)(?![a-z])/i.exec(fileName) ??
+    // Six bare digits may as well be a month, as in 202203.csv, so they must begin like a code.
+    /^()((?=00|1[56]|3[09]|5|6[08]|92)\d{6})(?!\d)/.exec(fileName) ??
     [];
-  const market = parseMarket(before || '') ?? parseMarket(after ?? '');
-  if (market) return { code, market };
-  // Six bare digits may as well be a month, as in 202203.csv.
-  return /^(00|1[56]|30|39|5|60|68|92)/.test(code) ? parseStockId(code) : undefined;
+  return parseStockId(`${before || after || ''}${code}`);
 }

@@ -92,7 +92,7 @@ export interface Unit {
 }
 
 const MAGNITUDES: Record<string, number> = { 千: 1e3, 万: 1e4, 百万: 1e6, 亿: 1e8 };
-const UNIT = /^(百万|[千万亿])?(?:(手|lots?)|(股|元|shares?|yuan|cny|rmb|%))?$/i;
+const UNIT = /^(百万|[千万亿])?(?:(手|lots?)|(股|元\/股|元|shares?|yuan|cny|rmb|%))?$/i;
 
 export function parseUnit(text: string): Unit | undefined {
   const [whole, magnitude, lots, ones] = UNIT.exec(text.trim()) ?? [];

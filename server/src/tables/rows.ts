@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { keyOf, tidyName } from '@stock-voice-alert/core/market';
 import {
   type Quote,
@@ -95,9 +96,9 @@ export function momentReader(table: Table): (cells: Cells) => Moment {
   };
 }
 
-function nameOf(text: string): string {
+function nameOf(text: string): string | undefined {
   if (text.length > MAX_NAME_LENGTH) throw new RowError(`is over ${MAX_NAME_LENGTH} characters`);
-  return tidyName(text);
+  return tidyName(stripVTControlCharacters(text).replace(/\p{Cc}/gu, ' ')) || undefined;
 }
 
 function bookOf(cell: unknown): Quote['bids'] {

@@ -22,17 +22,20 @@ const BAR_IS_FINAL = MARKET_CLOSES + 5 * MINUTE;
 const CHECKS_IN_A_TURN = 20;
 
 /** With `{code}`, fetches each stock whose history is short or behind, at most once a day, watched ones first. */
-export function barJob(endpoint: Endpoint, market: MarketState, watched: () => StockKey[]): Job {
+export function barJob(endpoint: Endpoint, market: MarketState, watched: () => StockKey[]) {
   const { clock } = market;
   /** Infinity once a stock is done for the day. */
   const triedAt = new Map<StockKey, number>();
+  let fetching: StockKey | undefined;
   clock.onChange(({ date, previous }) => date !== previous.date && triedAt.clear());
 
   function errand(key?: StockKey): Errand {
+    fetching = key;
     const unfinished = timeOfDay(clock.now()) < BAR_IS_FINAL ? clock.today() : '';
     return {
       key,
       take(table) {
+        fetching = undefined;
         if (table) requireBarColumns(table.columns);
         const sheet =
           table && readSheet(table, { ...sheetOptionsOf(endpoint, key), history: true });
@@ -51,7 +54,8 @@ export function barJob(endpoint: Endpoint, market: MarketState, watched: () => S
     return bars.length <= DAYS_RANGE.max || (bars.at(-1)?.date ?? '') < yesterday;
   }
 
-  return () => {
+  const job: Job = () => {
+    fetching = undefined;
     if (!endpoint.eachStock) return errand();
     const now = clock.now();
     const isDue = (wait: number) => (key: StockKey) =>
@@ -67,4 +71,7 @@ export function barJob(endpoint: Endpoint, market: MarketState, watched: () => S
     }
     return undefined;
   };
+  const isComing = (key: StockKey) =>
+    endpoint.eachStock && serves(endpoint, key) && (key === fetching || !triedAt.has(key));
+  return { job, isComing };
 }

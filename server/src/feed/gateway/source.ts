@@ -1,4 +1,5 @@
 import { setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE } from '@stock-voice-alert/core/calendar';
 import type { StockKey } from '@stock-voice-alert/core/model';
 import { LRUCache } from 'lru-cache';
@@ -14,6 +15,9 @@ import { SnapshotJobs } from './snapshotJobs';
 /** A listener asks at least every 8 s, so this outlasts a tunnel or a lift. */
 const WATCHED_FOR = 2 * MINUTE;
 const MAX_WATCHED = 1000;
+/** Within the 10 s that the app allows a request. */
+const BARS_WAIT = 6000;
+const BARS_CHECK = 50;
 
 /** Polls the addresses that the operator lists in `GATEWAY_FILE`. */
 export async function gatewaySource(options: {
@@ -25,6 +29,7 @@ export async function gatewaySource(options: {
   const asked = new LRUCache<StockKey, true>({ max: MAX_WATCHED, ttl: WATCHED_FOR });
   const stop = new AbortController();
   setMaxListeners(endpoints.length + 1, stop.signal);
+  const barsComing: ((key: StockKey) => boolean)[] = [];
   let polling: Promise<void>[] = [];
 
   function pollAll(context: ServerContext) {
@@ -34,9 +39,10 @@ export async function gatewaySource(options: {
     const snapshots = new SnapshotJobs(market, watched);
     const jobFor = (endpoint: Endpoint) => {
       if (endpoint.gives === 'news') return newsJob(endpoint, context);
-      return endpoint.gives === 'bars'
-        ? barJob(endpoint, market, watched)
-        : snapshots.job(endpoint);
+      if (endpoint.gives !== 'bars') return snapshots.job(endpoint);
+      const { job, isComing } = barJob(endpoint, market, watched);
+      barsComing.push((key) => Boolean(market.stocks.get(key)) && isComing(key));
+      return job;
     };
     polling = endpoints.map((endpoint) => {
       market.health.expect(endpoint.name);
@@ -48,6 +54,12 @@ export async function gatewaySource(options: {
     feed: startAt === undefined ? 'live' : 'rehearsal',
     startAt,
     asked: (keys) => keys.forEach((key) => asked.set(key, true)),
+    async firstBars(key) {
+      asked.set(key, true);
+      const giveUpAt = Date.now() + BARS_WAIT;
+      const isComing = () => !stop.signal.aborted && barsComing.some((coming) => coming(key));
+      while (isComing() && Date.now() < giveUpAt) await sleep(BARS_CHECK);
+    },
     start: pollAll,
     async stop() {
       stop.abort();
