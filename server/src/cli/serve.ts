@@ -7,7 +7,8 @@ import { buildApp } from '../app';
 import { SetupError } from '../settings';
 import { chooseSource, type ServeOptions } from './sources';
 
-const SHUTDOWN_MS = 30_000;
+/** Long enough to write a whole market's closing bars to a slow disk. */
+const SHUTDOWN_MS = 120_000;
 /** Thousands of listeners reconnect at once after a restart. */
 const BACKLOG = 4096;
 

@@ -31,7 +31,7 @@ const isBar = (bar: Partial<SourceBar> | null) =>
 const storedBarsSchema = z.custom<SourceBar[]>((bars) => Array.isArray(bars) && bars.every(isBar));
 
 const STOCKS_FOR_EACH_LOCK = 64;
-const LOCK_OPTIONS = { stale: 30_000, retries: { retries: 600, minTimeout: 20, maxTimeout: 100 } };
+const LOCK_OPTIONS = { stale: 10_000, retries: { retries: 600, minTimeout: 20, maxTimeout: 100 } };
 
 /**
  * Names and daily bars on disk, one file of bars for each stock. Every change is merged into the
