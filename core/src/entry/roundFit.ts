@@ -12,6 +12,7 @@ export type RoundFix = Partial<
 
 export interface RoundFit {
   seconds: number;
+  overruns: boolean;
   /** How often each stock is really heard, since a round that falls due during another is skipped. */
   heardEverySec: number;
   /** Changes of which each is enough to make the round fit. None when it fits already. */
@@ -30,7 +31,8 @@ export function roundFit(
   const lengthWith = (fix: RoundFix) => estimateRound(stocks, { ...settings, ...fix }, language);
   const seconds = lengthWith({});
   const heardEverySec = Math.max(1, Math.ceil(seconds / intervalSec)) * intervalSec;
-  if (seconds <= intervalSec) return { seconds, heardEverySec, fixes: [] };
+  const fit = { seconds, heardEverySec, overruns: seconds > intervalSec };
+  if (!fit.overruns) return { ...fit, fixes: [] };
 
   const fits = (fix: RoundFix) =>
     (fix.intervalSec ?? 0) <= INTERVAL_RANGE.max &&
@@ -43,7 +45,7 @@ export function roundFit(
     { brief: true },
     { items },
   ].filter(fits);
-  if (fixes.length > 0) return { seconds, heardEverySec, fixes };
+  if (fixes.length > 0) return { ...fit, fixes };
   const both = { items, intervalSec: intervalFor(lengthWith({ items })) };
-  return { seconds, heardEverySec, fixes: [both].filter(fits) };
+  return { ...fit, fixes: [both].filter(fits) };
 }

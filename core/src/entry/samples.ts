@@ -1,7 +1,7 @@
-import { conditionOf, directionOf, type AlertRule } from '../alerts/conditions';
+import { conditionOf, directionOf, verdictOn, type AlertRule } from '../alerts/conditions';
 import type { DayLevels } from '../indicators';
-import { fromMills, tickMills } from '../market';
-import { levelOf, type AlertType, type Quote, type Tongue } from '../model';
+import { fromMills, roundTo, tickMills } from '../market';
+import { levelOf, type AlertType, type Quote, type StockId, type Tongue } from '../model';
 import { alertSentence, joinClauses, nameWords, ruleWords, worded, type Named } from '../phrasing';
 
 /** Stands in for a stock until the watchlist has a quote to word a read-out from. */
@@ -37,6 +37,13 @@ const AT_LEVEL: Partial<Record<AlertType, (level: number) => Partial<Quote>>> = 
   OUTFLOW_ABOVE: (level) => ({ mainNetFlow: -level }),
 };
 
+/** A percentage comes to a price between ticks, and only a tick can trade. */
+export function firstTickMeeting(stock: StockId, type: AlertType, price: number): number {
+  const tick = tickMills(stock);
+  const ticks = roundTo((price * 1000) / tick, 6);
+  return fromMills((directionOf(type) === 'up' ? Math.ceil(ticks) : Math.floor(ticks)) * tick);
+}
+
 interface AlertSample {
   stock: Named;
   rule: AlertRule;
@@ -45,12 +52,12 @@ interface AlertSample {
   tongue: Tongue;
 }
 
-/** What the alert would say if the market just met it. Without the figures for that, its name. */
+/** What the alert would say on meeting its level. Without the figures for that, its name. */
 export function sampleAlertSentence({ stock, rule, quote, levels, tongue }: AlertSample): string {
   const { code, market } = stock;
   const unquoted = { code, market, time: EXAMPLE_QUOTE.time, price: 0 };
-  const met: Quote = { ...(quote ?? unquoted), ...AT_LEVEL[rule.type]?.(levelOf(rule)) };
-  const condition = conditionOf(rule, met, levels);
+  const known = quote ?? unquoted;
+  const condition = conditionOf(rule, known, levels);
   if (typeof condition === 'string') {
     const phrases = [nameWords(stock), ruleWords(stock, rule)];
     return joinClauses(
@@ -58,10 +65,10 @@ export function sampleAlertSentence({ stock, rule, quote, levels, tongue }: Aler
       tongue,
     );
   }
-  if (condition.trip !== undefined) {
-    const tick = tickMills(stock);
-    const toTick = directionOf(rule.type) === 'up' ? Math.ceil : Math.floor;
-    met.price = fromMills(toTick(condition.trip / tick) * tick);
-  }
+  const atLevel = condition.trip
+    ? { price: firstTickMeeting(stock, rule.type, fromMills(condition.trip)) }
+    : AT_LEVEL[rule.type]?.(levelOf(rule));
+  const met =
+    known.price > 0 && verdictOn(rule, condition, known) ? known : { ...known, ...atLevel };
   return alertSentence({ stock, firing: { rule, condition, touched: false }, quote: met, tongue });
 }

@@ -49,6 +49,7 @@ it('offers the limit price beside the near levels', () => {
 
 it.each([
   [{ type: 'PRICE_ABOVE', threshold: 13 }, '示例股份涨到13元，现价13元'],
+  [{ type: 'PRICE_ABOVE', threshold: 12 }, '示例股份涨到12元，现价12.34元'],
   [{ type: 'LOSS_ABOVE', threshold: 5 }, '示例股份跌幅达到5%，现在跌5.05%'],
   [{ type: 'OUTFLOW_ABOVE', threshold: 2e8 }, '示例股份主力净流出达到2亿元，现在2亿元'],
   [{ type: 'N_DAY_HIGH', days: 20 }, '示例股份，20日新高'],

@@ -1,3 +1,46 @@
 import type { Strings } from '../wording';
 
-export const log = {} satisfies Strings;
+export const log = {
+  title: { zh: '播报记录', en: 'Event log' },
+  filter: { zh: '按频道筛选', en: 'Filter by channel' },
+  ALL: { zh: '全部', en: 'All' },
+  ALERTS: { zh: '我的预警', en: 'My alerts' },
+  today: { zh: '今天', en: 'Today' },
+  yesterday: { zh: '昨天', en: 'Yesterday' },
+  exDividend: { zh: '除权除息', en: 'Ex-dividend' },
+  replay: { zh: '重听：{{text}}', en: 'Replay: {{text}}' },
+  stop: { zh: '停止重听', en: 'Stop the replay' },
+  empty: { zh: '还没有记录', en: 'Nothing has happened yet' },
+  emptyHint: {
+    zh: '触发的预警和异动都会记在这里，没听到的也在。',
+    en: 'Alerts and market events are kept here, whether or not you heard them.',
+  },
+  setAlert: { zh: '设置预警', en: 'Set an alert' },
+  noneHere: { zh: '这个频道还没有记录', en: 'Nothing on this channel yet' },
+  showAll: { zh: '查看全部', en: 'Show all' },
+  capped: {
+    zh: '最多保留{{most}}条',
+    tw: '最多保留{{most}}則',
+    en: 'At most {{most}} entries are kept',
+  },
+  clear: { zh: '清空记录', en: 'Clear the log' },
+  clearAsk: { zh: '清空全部记录？', en: 'Clear the whole log?' },
+  clearHint: {
+    zh: '清空后无法恢复，预警不受影响。',
+    en: 'This cannot be undone. Your alerts stay as they are.',
+  },
+  clearYes: { zh: '清空', en: 'Clear' },
+  pending: { zh: '等待播报', en: 'Not spoken yet' },
+  notSpoken: { zh: '未播报：{{reason}}', en: 'Not spoken: {{reason}}' },
+  quietHours: { zh: '免打扰时段', en: 'quiet hours' },
+  muted: { zh: '当时已静音', en: 'muted' },
+  repeat: { zh: '5分钟内已播过', en: 'said within 5 minutes' },
+  outsideAuction: { zh: '不在竞价时段', en: 'outside the call auction' },
+  expired: { zh: '轮到时已过时', en: 'too old by its turn' },
+  queueFull: { zh: '排队的太多', en: 'too many were waiting' },
+  interrupted: { zh: '被来电或耳机断开打断', en: 'a call or unplugging' },
+  skipped: { zh: '已被跳过', en: 'you skipped it' },
+  removed: { zh: '已被关闭或删除', en: 'switched off or deleted' },
+  voiceFailed: { zh: '语音无法发声', en: 'no voice could speak' },
+  appClosed: { zh: '应用当时已关闭', en: 'the app was closed' },
+} satisfies Strings;

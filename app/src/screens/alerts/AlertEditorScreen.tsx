@@ -1,5 +1,158 @@
-import { Screen } from '../../components/common';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { nanoid } from '@reduxjs/toolkit';
+import { alertFormSchema, fieldsOf, ruleFrom } from '@stock-voice-alert/core/entry';
+import { idOf } from '@stock-voice-alert/core/market';
+import { ALERT_KINDS, ALERT_TYPES, levelOf, MAX_ALERTS } from '@stock-voice-alert/core/model';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { EditorWarning } from '../../components/alerts/EditorWarning';
+import { LevelField } from '../../components/alerts/LevelField';
+import { OutlookCard } from '../../components/alerts/OutlookCard';
+import { useAlertEdits } from '../../components/alerts/useAlertEdits';
+import { useLeaveGuard } from '../../components/alerts/useLeaveGuard';
+import { Banner, Button, IconButton, PickerField, Screen, Segments } from '../../components/common';
+import { Stack, Text } from '../../components/design';
+import { tickerOf } from '../../components/market/figures';
+import { Hero } from '../../components/stock/Hero';
+import { useToast } from '../../context';
+import { saveAlert, selectAlerts, selectAlertsOf } from '../../features/alerts/alertsSlice';
+import { useDayHistory, useOutlook } from '../../features/alerts/useOutlook';
+import { saveNow } from '../../features/storage/storageActions';
+import { selectWatchItem } from '../../features/watchlist/watchlistSlice';
+import { useLabel, useScript, useStrings } from '../../i18n';
+import { notifications } from '../../lib/notifications';
+import type { RouteProps } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
-export function AlertEditorScreen() {
-  return <Screen title="Alert" />;
+const REPEATS = ['ONCE', 'EVERY'] as const;
+
+/** The first alert is when a notification starts to matter, so that is when the phone asks. */
+async function askForNotifications() {
+  if ((await notifications.permission()) === 'undetermined') await notifications.ask();
+}
+
+export function AlertEditorScreen({ route, navigation }: RouteProps<'AlertEditor'>) {
+  const { key, alertId } = route.params;
+  const t = useStrings('alerts');
+  const common = useStrings('common');
+  const label = useLabel();
+  const script = useScript();
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const edits = useAlertEdits();
+
+  // Fixed from the start, so that two presses of Save make one alert.
+  const [id] = useState(() => alertId ?? nanoid());
+  const stockId = idOf(key);
+  const item = useAppSelector((state) => selectWatchItem(state, key));
+  const siblings = useAppSelector((state) => selectAlertsOf(state, key));
+  const stored = siblings.find((alert) => alert.id === id);
+  const full = useAppSelector((state) => !stored && selectAlerts(state).length >= MAX_ALERTS);
+
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(alertFormSchema(stockId)),
+    defaultValues: fieldsOf(stored),
+    mode: 'onTouched',
+  });
+  const { field: type } = useController({ control, name: 'type' });
+  const { field: repeat } = useController({ control, name: 'repeat' });
+  const [levels, scale] = useWatch({ control, name: ['levels', 'scale'] });
+  const leave = useLeaveGuard(formState.isDirty);
+
+  const entered = ruleFrom(stockId, { type: type.value, levels, scale });
+  const rule = typeof entered === 'string' ? undefined : entered;
+  const history = useDayHistory(key);
+  const standing = useOutlook(key, rule, history);
+  const foreign = edits.foreignNote(stored);
+  const hasTwin = siblings.some(
+    (other) =>
+      other !== stored &&
+      other.state === 'ACTIVE' &&
+      other.type === rule?.type &&
+      levelOf(other) === levelOf(rule),
+  );
+
+  const save = handleSubmit(async (alert) => {
+    if (dispatch(saveAlert({ ...stockId, ...alert, id })) === 'full') return edits.sayFull();
+    leave();
+    // A failed write shows the storage banner instead.
+    if (await dispatch(saveNow())) toast({ message: t('saved') });
+    void askForNotifications();
+  });
+  const resting = !!stored && (stored.state !== 'ACTIVE' || !!foreign);
+  const saveLabel = standing.outlook?.alreadyTrue
+    ? t('saveAnyway')
+    : resting
+      ? t('saveAndArm')
+      : common('save');
+
+  return (
+    <Screen
+      showsMarket
+      leading="close"
+      title={t(alertId ? 'editAlert' : 'newAlert')}
+      subtitle={`${script(item?.name ?? '')} ${tickerOf(stockId)}`}
+      actions={
+        !!alertId &&
+        stored && (
+          <IconButton
+            icon={Trash}
+            tone="caution"
+            label={t('deleteAlert')}
+            onPress={() => {
+              edits.deleteWithUndo(stored);
+              leave();
+            }}
+          />
+        )
+      }
+      footer={<Button label={saveLabel} disabled={full} onPress={() => void save()} />}
+    >
+      {full && (
+        <Banner
+          title={t('full', { most: MAX_ALERTS })}
+          message={t('fullHint')}
+          action={{ label: t('manage'), onPress: () => navigation.push('Alerts') }}
+        />
+      )}
+      {!!foreign && <Banner title={foreign} />}
+      <Hero stockKey={key} />
+      <PickerField
+        label={t('type')}
+        options={ALERT_TYPES.map((value) => ({ value, label: label(ALERT_KINDS[value]) }))}
+        value={type.value}
+        onChange={type.onChange}
+      />
+      <LevelField
+        control={control}
+        stock={stockId}
+        type={type.value}
+        quote={standing.quote}
+        entered={entered}
+      />
+      {rule && (
+        <EditorWarning {...standing} rule={rule} hasTwin={hasTwin} onChangeType={type.onChange} />
+      )}
+      <OutlookCard
+        {...standing}
+        stock={item ?? stockId}
+        type={type.value}
+        rule={rule}
+        levels={history.levels}
+      />
+      <Stack gap="sm">
+        <Segments
+          as="radios"
+          label={t('repeat')}
+          options={REPEATS.map((value) => ({ value, label: t(value) }))}
+          value={repeat.value}
+          onChange={repeat.onChange}
+        />
+        <Text variant="hint" tone="quiet" centered>
+          {t(`${repeat.value}_hint`)}
+        </Text>
+      </Stack>
+    </Screen>
+  );
 }

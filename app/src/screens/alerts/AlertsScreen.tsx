@@ -1,5 +1,146 @@
-import { Screen } from '../../components/common';
+import { FlashList } from '@shopify/flash-list';
+import { keyOf } from '@stock-voice-alert/core/market';
+import { MAX_ALERTS, type Alert, type StockKey } from '@stock-voice-alert/core/model';
+import Bell from 'lucide-react-native/icons/bell';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { AlertRow } from '../../components/alerts/AlertRow';
+import { StockHeading } from '../../components/alerts/StockHeading';
+import { useAlertEdits } from '../../components/alerts/useAlertEdits';
+import {
+  EmptyState,
+  IconButton,
+  Screen,
+  Segments,
+  Sheet,
+  useListPadding,
+} from '../../components/common';
+import { CardSlice, Row, RowGroup } from '../../components/design';
+import { tickerOf } from '../../components/market/figures';
+import { MarketStatus } from '../../components/market/MarketStatus';
+import { selectAlerts } from '../../features/alerts/alertsSlice';
+import { selectWatchlist } from '../../features/watchlist/watchlistSlice';
+import { useScript, useStrings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { space } from '../../theme';
+
+const FILTERS = ['ALL', 'ACTIVE', 'TRIGGERED', 'PAUSED'] as const;
+
+/** A stock's heading, or one of its alerts. */
+type Line = StockKey | { alert: Alert; first: boolean; last: boolean };
+
+function linesOf(alerts: readonly Alert[], order: readonly StockKey[]): Line[] {
+  const byStock = new Map<StockKey, Alert[]>(order.map((key) => [key, []]));
+  for (const alert of alerts)
+    byStock.set(keyOf(alert), [...(byStock.get(keyOf(alert)) ?? []), alert]);
+  return [...byStock]
+    .filter(([, own]) => own.length > 0)
+    .flatMap(([key, own]) => [
+      key,
+      ...own.map((alert, at) => ({ alert, first: at === 0, last: at === own.length - 1 })),
+    ]);
+}
+
+const renderLine = ({ item }: { item: Line }) =>
+  typeof item === 'string' ? (
+    <StockHeading stockKey={item} />
+  ) : (
+    <CardSlice first={item.first} last={item.last}>
+      <AlertRow alert={item.alert} />
+    </CardSlice>
+  );
 
 export function AlertsScreen() {
-  return <Screen title="Alerts" />;
+  const t = useStrings('alerts');
+  const script = useScript();
+  const navigation = useAppNavigation();
+  const padding = useListPadding();
+  const { sayFull } = useAlertEdits();
+  const alerts = useAppSelector(selectAlerts);
+  const watchlist = useAppSelector(selectWatchlist);
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('ALL');
+  const [choosing, setChoosing] = useState(false);
+  const keys = useMemo(() => watchlist.map(keyOf), [watchlist]);
+  const lines = useMemo(
+    () =>
+      linesOf(
+        alerts.filter(({ state }) => filter === 'ALL' || state === filter),
+        keys,
+      ),
+    [alerts, filter, keys],
+  );
+
+  function addFor(key: StockKey) {
+    setChoosing(false);
+    navigation.navigate('AlertEditor', { key });
+  }
+
+  function add() {
+    const [first, second] = keys;
+    if (alerts.length >= MAX_ALERTS) sayFull();
+    else if (!first) navigation.navigate('Search');
+    else if (second) setChoosing(true);
+    else addFor(first);
+  }
+
+  const any = alerts.length > 0;
+  const empty = any
+    ? { title: t('noneInState'), action: { label: t('showAll'), onPress: () => setFilter('ALL') } }
+    : {
+        title: t('empty'),
+        message: t(keys.length > 0 ? 'emptyHint' : 'needsStock'),
+        action: { label: t(keys.length > 0 ? 'add' : 'findStock'), onPress: add },
+      };
+
+  return (
+    <Screen
+      showsMarket
+      scroll={false}
+      title={t('title')}
+      subtitle={any ? t('count', { count: alerts.length, most: MAX_ALERTS }) : undefined}
+      actions={any && <IconButton icon={Plus} label={t('add')} onPress={add} />}
+      header={
+        any && (
+          <Segments
+            label={t('show')}
+            options={FILTERS.map((value) => ({ value, label: t(value) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        )
+      }
+    >
+      <FlashList
+        key={filter}
+        data={lines}
+        keyExtractor={(line) => (typeof line === 'string' ? line : line.alert.id)}
+        getItemType={(line) => typeof line}
+        renderItem={renderLine}
+        contentContainerStyle={padding}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          any ? (
+            <View style={{ paddingHorizontal: space.xs }}>
+              <MarketStatus keys={keys} />
+            </View>
+          ) : null
+        }
+        ListEmptyComponent={<EmptyState icon={Bell} {...empty} />}
+      />
+      <Sheet visible={choosing} title={t('whichStock')} onClose={() => setChoosing(false)}>
+        <RowGroup>
+          {watchlist.map((item) => (
+            <Row
+              key={item.id}
+              title={script(item.name)}
+              value={tickerOf(item)}
+              onPress={() => addFor(keyOf(item))}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </Screen>
+  );
 }

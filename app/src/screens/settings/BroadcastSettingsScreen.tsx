@@ -1,5 +1,88 @@
-import { Screen } from '../../components/common';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Sun from 'lucide-react-native/icons/sun';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { IconButton, Screen, Slider, SwitchRow } from '../../components/common';
+import { Icon, Inline, Row, RowGroup, Section, Stack, Text } from '../../components/design';
+import { ItemChecklist } from '../../components/settings/ItemChecklist';
+import { LiveSample } from '../../components/settings/LiveSample';
+import { Pace } from '../../components/settings/Pace';
+import { QuietHours } from '../../components/settings/QuietHours';
+import { VoiceCard } from '../../components/settings/VoiceCard';
+import { lengthText } from '../../components/settings/wording';
+import {
+  BED_VOLUME_RANGE,
+  changePreferences,
+  selectPreferences,
+} from '../../features/preferences/preferencesSlice';
+import { useRoundFit } from '../../features/settings/hooks';
+import { useStrings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { space } from '../../theme';
 
 export function BroadcastSettingsScreen() {
-  return <Screen title="Broadcast Settings" />;
+  const t = useStrings('settings');
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { keepAwake, bedVolume } = useAppSelector(selectPreferences);
+  const round = useRoundFit();
+  const openSoundCheck = () => navigation.navigate('SoundCheck');
+
+  // The estimate is far above the checklist, where a round is made too long.
+  const footer = (
+    <>
+      <LiveSample />
+      {round.overruns && (
+        <Inline gap="xs">
+          <Icon icon={TriangleAlert} tone="caution" size={14} />
+          <Text variant="caption" tone="caution" style={{ flex: 1 }}>
+            {t('overrunsShort', { length: lengthText(t, round.seconds) })}
+          </Text>
+        </Inline>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      actions={<IconButton icon={Stethoscope} label={t('soundCheck')} onPress={openSoundCheck} />}
+      footer={footer}
+    >
+      <VoiceCard />
+      <Pace round={round} />
+      <ItemChecklist />
+      <Section title={t('whileListening')}>
+        <QuietHours />
+        <RowGroup>
+          <SwitchRow
+            icon={Sun}
+            title={t('keepAwake')}
+            hint={t('keepAwakeHint')}
+            checked={keepAwake}
+            onChange={(on) => dispatch(changePreferences({ keepAwake: on }))}
+          />
+          <Stack gap="sm" style={{ padding: space.md }}>
+            <Slider
+              {...BED_VOLUME_RANGE}
+              step={0.05}
+              label={t('bed')}
+              value={bedVolume}
+              format={(volume) => `${Math.round(volume * 100)}%`}
+              onChange={(volume) => dispatch(changePreferences({ bedVolume: volume }))}
+            />
+            <Text variant="hint" tone="quiet">
+              {t('bedHint')}
+            </Text>
+          </Stack>
+          <Row
+            icon={Stethoscope}
+            title={t('soundCheck')}
+            hint={t('soundCheckHint')}
+            onPress={openSoundCheck}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
 }

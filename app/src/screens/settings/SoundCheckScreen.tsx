@@ -1,5 +1,93 @@
-import { Screen } from '../../components/common';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Moon from 'lucide-react-native/icons/moon';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { View } from 'react-native';
+import { NotificationRows } from '../../components/account/NotificationRows';
+import { Button, EmptyState, Screen } from '../../components/common';
+import { Row, RowGroup } from '../../components/design';
+import { CheckRow, HearButton } from '../../components/settings/CheckRow';
+import { useListener, useListenerView } from '../../features/listening/hooks';
+import { useSoundCheck } from '../../features/settings/useSoundCheck';
+import { useStrings } from '../../i18n';
+import { useAppNavigation } from '../../navigation/routes';
 
 export function SoundCheckScreen() {
-  return <Screen title="Sound Check" />;
+  const t = useStrings('settings');
+  const navigation = useAppNavigation();
+  const listener = useListener();
+  const muted = useListenerView((view) => view.muted);
+  const quiet = useListenerView((view) => view.quiet);
+  const { server, online, device, onlineVoice, cannotNotify, checkAgain } = useSoundCheck();
+
+  const findings = [server, online, device];
+  const checking = findings.includes(undefined);
+  const count = [...findings.map((each) => !each?.well), cannotNotify, muted, quiet].filter(
+    Boolean,
+  ).length;
+
+  return (
+    <Screen
+      title={t('soundCheck')}
+      footer={<Button label={t('checkAgain')} busy={checking} onPress={checkAgain} />}
+    >
+      <View aria-live="polite">
+        {checking ? (
+          <EmptyState
+            icon={Stethoscope}
+            tone="quiet"
+            title={t('checking')}
+            message={t('soundCheckHint')}
+          />
+        ) : count > 0 ? (
+          <EmptyState
+            icon={TriangleAlert}
+            tone="caution"
+            title={t('faults', { count })}
+            message={t('faultsHint')}
+          />
+        ) : (
+          <EmptyState icon={AudioLines} title={t('allWell')} message={t('allWellHint')} />
+        )}
+      </View>
+      <RowGroup>
+        {muted && (
+          <Row
+            icon={VolumeX}
+            tone="caution"
+            title={t('muted')}
+            hint={t('quietNowHint')}
+            value={t('unmute')}
+            onPress={() => listener.setMuted(false)}
+          />
+        )}
+        {quiet && (
+          <Row
+            icon={Moon}
+            tone="caution"
+            title={t('quietNow')}
+            hint={t('quietNowHint')}
+            onPress={() => navigation.popTo('BroadcastSettings')}
+          />
+        )}
+        <CheckRow
+          title={t('server')}
+          finding={server}
+          onPress={server?.well === false ? () => navigation.navigate('Account') : undefined}
+        />
+        <CheckRow
+          title={t('onlineVoice')}
+          finding={online}
+          controls={<HearButton voice={onlineVoice} name={t('onlineVoice')} />}
+        />
+        <CheckRow
+          title={t('device')}
+          finding={device}
+          controls={<HearButton voice="device" name={t('device')} />}
+        />
+      </RowGroup>
+      <NotificationRows />
+    </Screen>
+  );
 }

@@ -1,0 +1,88 @@
+import { beijingMinute, beijingSecond } from '@stock-voice-alert/core/calendar';
+import {
+  ALERT_KINDS,
+  ALERT_TYPES,
+  CHANNEL_LABELS,
+  eventLabel,
+  type Label,
+  type LogEntry,
+  type Tongue,
+} from '@stock-voice-alert/core/model';
+import { joinClauses } from '@stock-voice-alert/core/phrasing';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useSaying, useTongue } from '../../features/listening/useSaying';
+import { useLabel, useStrings } from '../../i18n';
+import { makeStyles, space } from '../../theme';
+import { IconButton } from '../common';
+import { Badge, Figure, Icon, Inline, Text } from '../design';
+
+function kindOf({ channel, type }: LogEntry): Label | undefined {
+  if (channel) return eventLabel(channel, type) ?? CHANNEL_LABELS[channel];
+  const alertType = ALERT_TYPES.find((known) => known === type);
+  return alertType && ALERT_KINDS[alertType];
+}
+
+/** An entry is worded for the voice of its time, and an English voice skips Chinese words. */
+const voiceAbleToRead = (text: string, tongue: Tongue) =>
+  tongue === 'en' && !/[a-z]{3}/.test(text) ? 'mandarin' : undefined;
+
+export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }) {
+  const { text, spoken, reason, channel } = entry;
+  const styles = useStyles();
+  const t = useStrings('log');
+  const label = useLabel();
+  const tongue = useTongue();
+  const instant = Date.parse(entry.time);
+  const kind = kindOf(entry);
+  // The time goes first, or an old price would sound like the present one.
+  const { sounding, toggle } = useSaying([joinClauses([beijingMinute(instant), text], tongue)], {
+    voice: voiceAbleToRead(text, tongue),
+  });
+  return (
+    <View testID="log-entry" style={[styles.row, !!sounding && styles.sounding]}>
+      <View accessible style={styles.words}>
+        <Inline wrap style={{ rowGap: 2 }}>
+          <Figure variant="label" tone="quiet">
+            {beijingSecond(instant)}
+          </Figure>
+          <Badge
+            {...(!channel && { tone: 'brand', icon: BellRing })}
+            label={kind ? label(kind) : t('exDividend')}
+          />
+        </Inline>
+        <Text>{text}</Text>
+        {!spoken && (
+          <Inline gap="xs">
+            <Icon
+              icon={reason ? VolumeX : Hourglass}
+              tone={reason ? 'caution' : 'quiet'}
+              size={14}
+            />
+            <Text variant="hint" tone={reason ? 'caution' : 'quiet'} style={styles.why}>
+              {reason ? t('notSpoken', { reason: t(reason) }) : t('pending')}
+            </Text>
+          </Inline>
+        )}
+      </View>
+      <IconButton
+        icon={sounding ? Square : Play}
+        tone={sounding ? 'brand' : 'quiet'}
+        label={sounding ? t('stop') : t('replay', { text })}
+        onPress={toggle}
+      />
+    </View>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  sounding: { backgroundColor: colors.inset },
+  words: { flex: 1, gap: space.xs, paddingLeft: space.md, paddingVertical: 12 },
+  why: { flex: 1 },
+}));

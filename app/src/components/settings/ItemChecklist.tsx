@@ -1,0 +1,88 @@
+import {
+  checklistOf,
+  ITEM_PRESETS,
+  sameItems,
+  type ItemPreset,
+} from '@stock-voice-alert/core/entry';
+import { READOUT_LABELS, type ReadoutItem } from '@stock-voice-alert/core/model';
+import { useMemo, useState } from 'react';
+import { useToast } from '../../context';
+import { useBroadcast, useTradedStocks } from '../../features/settings/hooks';
+import { useLabel, useStrings } from '../../i18n';
+import { space } from '../../theme';
+import { CheckboxRow, ReorderList, Segments } from '../common';
+import { Badge, Section, Text } from '../design';
+
+const PRESETS = Object.keys(ITEM_PRESETS) as ItemPreset[];
+const WORKED_OUT = ['time', 'change', 'changePct'] as const;
+
+/** The 18 items: ticked ones are read, from top to bottom. */
+export function ItemChecklist() {
+  const t = useStrings('settings');
+  const common = useStrings('common');
+  const label = useLabel();
+  const toast = useToast();
+  const [{ items }, change] = useBroadcast();
+  const [shown, setShown] = useState(() => checklistOf(items));
+  const list = useMemo(() => checklistOf(items, shown), [items, shown]);
+  const quotes = useTradedStocks().flatMap(({ quote }) => quote ?? []);
+
+  const isAbsent = (item: ReadoutItem) =>
+    quotes.length > 0 &&
+    !WORKED_OUT.some((other) => other === item) &&
+    quotes.every((quote) => !(item in quote));
+
+  function arrange(order: readonly ReadoutItem[], ticked: readonly ReadoutItem[]) {
+    if (ticked.length === 0) return toast({ tone: 'caution', message: t('keepOne') });
+    setShown(order);
+    change({ items: order.filter((item) => ticked.includes(item)) });
+  }
+
+  const preset = PRESETS.find((each) => sameItems(ITEM_PRESETS[each], items));
+
+  function applyPreset(chosen: ItemPreset) {
+    arrange(checklistOf(ITEM_PRESETS[chosen]), ITEM_PRESETS[chosen]);
+    // Only a choice of the user's own is worth an undo.
+    if (preset) return;
+    toast({
+      message: t('changed', { change: t(chosen) }),
+      action: { label: common('undo'), onPress: () => arrange(list, items) },
+    });
+  }
+
+  return (
+    <Section
+      title={t('items')}
+      trailing={<Badge label={t('chosen', { count: items.length, most: list.length })} />}
+    >
+      <Text variant="hint" tone="quiet" style={{ paddingHorizontal: space.xs }}>
+        {t('itemsNote')}
+      </Text>
+      <Segments<ItemPreset | 'custom'>
+        as="radios"
+        label={t('presets')}
+        options={PRESETS.map((value) => ({ value, label: t(value) }))}
+        value={preset ?? 'custom'}
+        onChange={(chosen) => chosen !== 'custom' && applyPreset(chosen)}
+      />
+      <ReorderList
+        items={list}
+        keyOf={String}
+        nameOf={(item) => label(READOUT_LABELS[item])}
+        onReorder={(order) => arrange(order, items)}
+        renderItem={(item) => {
+          const checked = items.includes(item);
+          const toggled = checked ? items.filter((other) => other !== item) : [...items, item];
+          return (
+            <CheckboxRow
+              title={label(READOUT_LABELS[item])}
+              hint={t(checked && isAbsent(item) ? 'notInFeed' : item)}
+              checked={checked}
+              onChange={() => arrange(list, toggled)}
+            />
+          );
+        }}
+      />
+    </Section>
+  );
+}

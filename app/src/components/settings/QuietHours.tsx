@@ -1,0 +1,62 @@
+import Moon from 'lucide-react-native/icons/moon';
+import { View } from 'react-native';
+import { useListenerView } from '../../features/listening/hooks';
+import { useBroadcast } from '../../features/settings/hooks';
+import { useStrings } from '../../i18n';
+import { space } from '../../theme';
+import { Banner, SwitchRow } from '../common';
+import { Row, RowGroup, Stack } from '../design';
+import { TimeInput, type TimeInputProps } from './TimeInput';
+
+const OVERNIGHT = { quietStart: '22:00', quietEnd: '08:00' };
+const NEVER = { quietStart: undefined, quietEnd: undefined };
+
+const TimeRow = ({ hint, ...input }: TimeInputProps & { hint?: string }) => (
+  <Row
+    title={input.label}
+    hint={hint}
+    controls={
+      <View style={{ marginRight: space.sm }}>
+        <TimeInput {...input} />
+      </View>
+    }
+  />
+);
+
+export function QuietHours() {
+  const t = useStrings('settings');
+  const [{ quietStart, quietEnd }, change] = useBroadcast();
+  const quietNow = useListenerView((view) => view.quiet);
+  const on = quietStart !== undefined && quietEnd !== undefined;
+  return (
+    <Stack gap="sm">
+      <RowGroup>
+        <SwitchRow
+          icon={Moon}
+          title={t('quiet')}
+          hint={t('quietHint')}
+          checked={on}
+          onChange={(wanted) => change(wanted ? OVERNIGHT : NEVER)}
+        />
+        {on && (
+          <TimeRow
+            label={t('quietFrom')}
+            hint={t('quietNote')}
+            value={quietStart}
+            onChange={(time) => change({ quietStart: time })}
+          />
+        )}
+        {on && (
+          <TimeRow
+            label={t('quietUntil')}
+            hint={quietEnd < quietStart ? t('nextDay') : undefined}
+            value={quietEnd}
+            onChange={(time) => change({ quietEnd: time })}
+          />
+        )}
+      </RowGroup>
+      {on && quietStart === quietEnd && <Banner live title={t('quietEmpty')} />}
+      {quietNow && <Banner live icon={Moon} title={t('quietNow')} message={t('quietNowHint')} />}
+    </Stack>
+  );
+}

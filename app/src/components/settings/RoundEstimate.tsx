@@ -1,0 +1,77 @@
+import type { RoundFix } from '@stock-voice-alert/core/entry';
+import { View } from 'react-native';
+import { useToast } from '../../context';
+import { useBroadcast, type Round } from '../../features/settings/hooks';
+import { useStrings } from '../../i18n';
+import { makeStyles, radius } from '../../theme';
+import { Banner, Chip } from '../common';
+import { Inline, Stack, Text } from '../design';
+import { lengthText, speedText } from './wording';
+
+/** How much of the interval a round fills, and what to change when it does not fit. */
+export function RoundEstimate({ round }: { round: Round }) {
+  const styles = useStyles();
+  const t = useStrings('settings');
+  const common = useStrings('common');
+  const toast = useToast();
+  const [{ intervalSec, speed, brief, items }, change] = useBroadcast();
+  const { overruns } = round;
+
+  const nameOf = (fix: RoundFix) =>
+    [
+      fix.items && t('fixItems'),
+      fix.intervalSec && t('fixInterval', { length: lengthText(t, fix.intervalSec) }),
+      fix.speed && t('fixSpeed', { speed: speedText(fix.speed) }),
+      fix.brief && t('fixBrief'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  function apply(fix: RoundFix) {
+    change(fix);
+    toast({
+      message: t('changed', { change: nameOf(fix) }),
+      action: {
+        label: common('undo'),
+        onPress: () => change({ intervalSec, speed, brief, items }),
+      },
+    });
+  }
+
+  return (
+    <Stack gap="sm">
+      <View aria-hidden style={styles.track}>
+        <View
+          style={[
+            styles.filled,
+            overruns && styles.over,
+            { width: `${Math.min(100, (100 * round.seconds) / intervalSec)}%` },
+          ]}
+        />
+      </View>
+      <Text variant="hint" tone="quiet">
+        {t('round', { count: round.stocks, length: lengthText(t, round.seconds) })}
+      </Text>
+      {overruns && (
+        <>
+          <Banner
+            live
+            title={t('overruns')}
+            message={t('overrunsHint', { length: lengthText(t, round.heardEverySec) })}
+          />
+          <Inline wrap role="group" aria-label={t('fixes')} style={{ rowGap: 0 }}>
+            {round.fixes.map((fix) => (
+              <Chip key={nameOf(fix)} label={nameOf(fix)} onPress={() => apply(fix)} />
+            ))}
+          </Inline>
+        </>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.inset },
+  filled: { height: 6, minWidth: 6, borderRadius: radius.pill, backgroundColor: colors.brand },
+  over: { backgroundColor: colors.caution },
+}));

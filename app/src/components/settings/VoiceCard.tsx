@@ -1,0 +1,47 @@
+import { SPEED_RANGE, VOICES } from '@stock-voice-alert/core/model';
+import { worded } from '@stock-voice-alert/core/phrasing';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
+import { useOnlineVoices } from '../../features/listening/probes';
+import { useSaying, useTongue } from '../../features/listening/useSaying';
+import { useBroadcast } from '../../features/settings/hooks';
+import { useStrings } from '../../i18n';
+import { Button, PickerField, Slider } from '../common';
+import { Card } from '../design';
+import { PREVIEW, speedText } from './wording';
+
+export function VoiceCard() {
+  const t = useStrings('settings');
+  const [{ voiceId, speed }, change] = useBroadcast();
+  const { data: online, isError } = useOnlineVoices();
+  const { sounding, toggle } = useSaying([worded(PREVIEW, useTongue())]);
+  const engine = online?.find(({ id }) => id === voiceId)?.engine;
+  const about =
+    voiceId === 'device' ? 'deviceHint' : (engine ?? (isError ? 'onlineUnknown' : 'online'));
+  return (
+    <Card>
+      <PickerField
+        label={t('voice')}
+        hint={t(about)}
+        options={VOICES.map((value) => ({ value, label: t(value) }))}
+        value={voiceId}
+        onChange={(chosen) => change({ voiceId: chosen })}
+      />
+      <Slider
+        {...SPEED_RANGE}
+        step={0.1}
+        label={t('speed')}
+        value={speed}
+        format={speedText}
+        onChange={(chosen) => change({ speed: chosen })}
+      />
+      <Button
+        small
+        variant="secondary"
+        icon={sounding ? Square : Play}
+        label={t(sounding ? 'stopPreview' : 'preview')}
+        onPress={toggle}
+      />
+    </Card>
+  );
+}

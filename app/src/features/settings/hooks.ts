@@ -1,0 +1,45 @@
+import { EXAMPLE_QUOTE, roundFit } from '@stock-voice-alert/core/entry';
+import { hasTraded, keyOf } from '@stock-voice-alert/core/market';
+import type { BroadcastSettings, Quote, WatchItem } from '@stock-voice-alert/core/model';
+import { useDeferredValue, useMemo } from 'react';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useListenerView } from '../listening/hooks';
+import { cachedQuote } from '../market/marketCache';
+import { selectLanguage } from '../preferences/preferencesSlice';
+import { selectWatchlist } from '../watchlist/watchlistSlice';
+import { changeBroadcast, selectSettings } from './settingsSlice';
+
+export function useBroadcast() {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector((state) => selectSettings(state).broadcast);
+  const change = (changes: Partial<BroadcastSettings>) => void dispatch(changeBroadcast(changes));
+  return [settings, change] as const;
+}
+
+/** The watchlist with the trades known on connecting. Later prices take as long to say. */
+export function useTradedStocks(): { stock: WatchItem; quote: Quote | undefined }[] {
+  const watchlist = useAppSelector(selectWatchlist);
+  const clock = useListenerView((view) => view.clock);
+  return useMemo(
+    () =>
+      watchlist.map((stock) => {
+        const quote = cachedQuote(keyOf(stock));
+        return { stock, quote: quote && hasTraded(quote) ? quote : undefined };
+      }),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- The cache is read again when the market's phase changes.
+    [watchlist, clock],
+  );
+}
+
+/** How long a round takes. A stock that has not traded yet is reckoned with ordinary figures. */
+export function useRoundFit() {
+  const stocks = useTradedStocks();
+  const language = useAppSelector(selectLanguage);
+  // A hundred stocks take a moment to word, which must not hold up a tick on a checkbox.
+  const settings = useDeferredValue(useBroadcast()[0]);
+  return useMemo(() => {
+    const worded = stocks.map(({ stock, quote = EXAMPLE_QUOTE }) => ({ stock, quote }));
+    return { ...roundFit(worded, settings, language), stocks: stocks.length };
+  }, [stocks, settings, language]);
+}
+export type Round = ReturnType<typeof useRoundFit>;
