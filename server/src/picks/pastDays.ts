@@ -7,25 +7,22 @@ import {
   startOfDay,
 } from '@stock-voice-alert/core/calendar';
 import { PICKING } from '@stock-voice-alert/core/picks';
-import type { ServerContext } from '../context';
+import type { Source } from '../feed/source';
 import type { PickBook } from './pickBook';
 import { Picks, SCREEN_EVERY } from './picks';
 
 /**
  * Where the source can play the past again, makes the picks that a server which had been running
- * would have: those of the latest trading day so far, and of the one before with their follow-up.
+ * until `now` would have: those of the latest trading day so far, and of the one before.
  */
 export async function screenPastDays(
-  { source, market }: ServerContext,
+  source: Source,
+  now: number,
   book: PickBook,
   signal: AbortSignal,
 ): Promise<void> {
-  const now = market.clock.now();
-  const { amendments } = market.clock;
-  const latest = isTradingDay(now, amendments)
-    ? startOfDay(now)
-    : previousTradingDay(now, amendments);
-  for (const date of [previousTradingDay(latest, amendments), latest].map(beijingDate)) {
+  const latest = isTradingDay(now) ? startOfDay(now) : previousTradingDay(now);
+  for (const date of [previousTradingDay(latest), latest].map(beijingDate)) {
     if (now < instantOn(date, PICKING.from)) return;
     const past = source.pastDay?.(date);
     if (!past) return;

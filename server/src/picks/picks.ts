@@ -42,14 +42,19 @@ export class Picks {
       .sort(bestFirst);
   }
 
+  /** Continuous trading ends when the picking time does. */
+  isDue(): boolean {
+    const { clock } = this.market;
+    return timeOfDay(clock.now()) >= PICKING.from && clock.phase() === 'continuous';
+  }
+
   /** Once in each minute of the picking time, adds the best newcomers while there is room. */
   async screen(): Promise<void> {
     const { market, book } = this;
     const now = market.clock.now();
     const date = beijingDate(now);
-    const due = timeOfDay(now) >= PICKING.from && market.clock.phase() === 'continuous';
     const screening = Math.floor(now / SCREEN_EVERY);
-    if (!due || screening === this.lastScreening) return;
+    if (!this.isDue() || screening === this.lastScreening) return;
     this.lastScreening = screening;
     if (book.read(date).length >= SCREEN.mostPicks) return;
 

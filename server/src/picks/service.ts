@@ -18,10 +18,22 @@ export const picksService: Service = (app, context) => {
   const enqueue = (job: () => Promise<void>) => {
     work = work.then(job).catch((error: unknown) => app.log.error(error));
   };
-  enqueue(() => screenPastDays(context, book, closing.signal));
+
+  // Playing past days takes about a second, so it waits until picks are wanted.
+  const startedAt = market.clock.now();
+  let caughtUp = false;
+  function catchUp() {
+    if (caughtUp) return;
+    caughtUp = true;
+    enqueue(async () => {
+      await screenPastDays(source, startedAt, book, closing.signal);
+      await picks.follow();
+    });
+  }
 
   let waiting = false;
   const unsubscribe = market.onQuotes(() => {
+    if (picks.isDue()) catchUp();
     if (waiting) return;
     waiting = true;
     enqueue(async () => {
@@ -32,6 +44,7 @@ export const picksService: Service = (app, context) => {
   });
 
   pickRoutes(app, async (date = market.clock.today()) => {
+    catchUp();
     await work;
     return picks.of(date);
   });

@@ -2,6 +2,7 @@ import { changeOf, keyOf } from '@stock-voice-alert/core/market';
 import type { LatePick } from '@stock-voice-alert/core/model';
 import { useScript, useStrings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
+import { space } from '../../theme';
 import { Figure, Metric, MetricGrid, Row, Stack, toneOfMove } from '../design';
 import { percentText, priceText } from '../market/figures';
 
@@ -31,13 +32,15 @@ export function FollowUpRow({ pick }: { pick: LatePick }) {
       chevron={false}
       onPress={() => navigation.navigate('StockDetail', { key })}
     >
-      <MetricGrid>
-        <Stack>
-          <Metric label={t('pickPrice')} value={priceText(pick, pick.pickPrice)} />
-        </Stack>
-        {nextOpen && <Outcome label={t('nextOpen')} pick={pick} price={nextOpen} />}
-        {nextHigh && <Outcome label={t('nextHigh')} pick={pick} price={nextHigh} />}
-      </MetricGrid>
+      <Stack style={{ marginTop: space.xs }}>
+        <MetricGrid>
+          <Stack>
+            <Metric label={t('pickPrice')} value={priceText(pick, pick.pickPrice)} />
+          </Stack>
+          {nextOpen && <Outcome label={t('nextOpen')} pick={pick} price={nextOpen} />}
+          {nextHigh && <Outcome label={t('nextHigh')} pick={pick} price={nextHigh} />}
+        </MetricGrid>
+      </Stack>
     </Row>
   );
 }

@@ -38,13 +38,13 @@ export function PickRow({ pick }: { pick: LatePick }) {
     <Stack testID={`pick-${key}`}>
       <Row
         title={name}
-        hint={`${pick.code} · ${t('pickedAt', { time: beijingMinute(Date.parse(pick.time)) })}`}
+        hint={pick.code}
         onPress={() => navigation.navigate('StockDetail', { key })}
         trailing={
           <Stack style={styles.figures}>
             <Figure>{priceText(pick, pick.pickPrice)}</Figure>
             <Text variant="hint" tone="quiet">
-              {t('score', { score: pick.score })}
+              {t('pickedAt', { time: beijingMinute(Date.parse(pick.time)) })}
             </Text>
           </Stack>
         }
@@ -59,6 +59,7 @@ export function PickRow({ pick }: { pick: LatePick }) {
         }
       />
       <Inline wrap gap="xs" style={styles.tags}>
+        <Badge tone="text" label={t('score', { score: pick.score })} />
         {pick.tags.map((tag) => (
           <Badge key={tag} label={label(pickTagLabel(tag))} />
         ))}

@@ -8,7 +8,7 @@ export const channels = {
   },
   enabled: { zh: '播报此频道', en: 'Speak this channel' },
   scope: { zh: '范围', en: 'Scope' },
-  WATCHLIST: { zh: '仅自选', en: 'Watchlist only' },
+  WATCHLIST: { zh: '仅自选', en: 'Watchlist' },
   MARKET: { zh: '全市场', en: 'Whole market' },
   busyMarket: {
     zh: '全市场的异动很多，只播报最新的几条，自选股优先。',
@@ -23,14 +23,15 @@ export const channels = {
   directions: { zh: '方向', en: 'Direction' },
   allOn: { zh: '全部开启', en: 'Turn all on' },
   allOff: { zh: '全部关闭', en: 'Turn all off' },
-  typeCount: { zh: '{{on}}/{{total}}类', en: '{{on}} of {{total}} types' },
+  everyType: { zh: '全部类型', en: 'All types' },
+  typeCount: { zh: '{{on}}/{{total}}类', en: '{{on}} of {{total}}' },
   windows: { zh: '周期', en: 'Windows' },
   window: { zh: '{{count}}日', en: '{{count}} days', enOne: '1 day' },
-  windowList: { zh: '{{days}}日', en: '{{days}}-day' },
+  windowList: { zh: '{{days}}日', en: '{{days}} days' },
   windowHint: {
     zh: '突破前{{count}}个交易日的最高价或最低价',
-    en: 'Beyond the range of the last {{count}} trading days',
-    enOne: 'Beyond the range of the last trading day',
+    en: 'Beyond the last {{count}} trading days',
+    enOne: 'Beyond the last trading day',
   },
   windowsNote: {
     zh: '每只股票的每个周期和方向，一天只播报一次。同时突破几个周期时，只播报最长的一个。',

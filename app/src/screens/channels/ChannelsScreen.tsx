@@ -27,10 +27,10 @@ function ChannelRow({ channel }: { channel: Channel }) {
   const title = useLabel()(CHANNEL_LABELS[channel]);
   const navigation = useAppNavigation();
   const { enabled, scope, types, allTypes, windows, silence, change } = useChannel(channel);
-  const chosen =
-    channel === 'NEW_HIGH_LOW' && types.length === allTypes.length
-      ? t('windowList', { days: windows.join('/') })
-      : t('typeCount', { on: types.length, total: allTypes.length });
+  const whenAllOn =
+    channel === 'NEW_HIGH_LOW' ? t('windowList', { days: windows.join('/') }) : t('everyType');
+  const total = allTypes.length;
+  const chosen = types.length === total ? whenAllOn : t('typeCount', { on: types.length, total });
   return (
     <Row
       icon={ICONS[channel]}

@@ -77,13 +77,17 @@ export function PicksScreen() {
   return (
     <TabScreen
       title={t('title')}
-      header={<Banner title={t('disclaimer')} message={t('disclaimerDetail')} />}
+      header={
+        <>
+          <Banner title={t('disclaimer')} message={t('disclaimerDetail')} />
+          {clock?.live === false && (
+            <Inline>
+              <FeedBadge feed={clock.feed} />
+            </Inline>
+          )}
+        </>
+      }
     >
-      {clock?.live === false && (
-        <Inline>
-          <FeedBadge feed={clock.feed} />
-        </Inline>
-      )}
       <Section
         title={isToday ? t('today') : t('onDate', { date: latest })}
         trailing={!!candidates.data?.length && <ReadAloud picks={candidates.data} />}

@@ -24,16 +24,18 @@ function turnedAround(day: StockDay, side: Side): boolean {
   return moved(side === UP ? DOWN : UP, day.now, earlier, origin(day, side), T.priorPct);
 }
 
+const added = (now: Reading, before: Reading, field: 'volume' | 'outerVol' | 'innerVol') =>
+  (now.quote[field] ?? NaN) - (before.quote[field] ?? NaN);
+
 /** Snapshots show no single trades, so this is all that one side took between two of them. */
 function activeShares({ now, before }: StockDay, side: Side): number {
   if (before?.stage !== 'continuous' || now.time - before.time > T.bigTradeWithin) return 0;
-  const added = (field: 'volume' | 'outerVol' | 'innerVol') =>
-    (now.quote[field] ?? NaN) - (before.quote[field] ?? NaN);
-  const reported = added(side === UP ? 'outerVol' : 'innerVol');
+  const volume = added(now, before, 'volume');
+  const reported = added(now, before, side === UP ? 'outerVol' : 'innerVol');
   // The split may lag and then catch up, so it never counts for more than the volume.
-  if (!Number.isNaN(reported)) return Math.min(reported, added('volume'));
+  if (!Number.isNaN(reported)) return Math.min(reported, volume);
   const offer = before.quote[side.other]?.[0]?.[0];
-  return offer && side.sign * (now.price - toMills(offer)) >= 0 ? added('volume') : 0;
+  return offer && side.sign * (now.price - toMills(offer)) >= 0 ? volume : 0;
 }
 
 function hasLargeOrders({ now }: StockDay, side: Side): boolean {
