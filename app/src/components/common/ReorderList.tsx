@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { use, useRef, useState, type ReactNode } from 'react';
+import { use, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useStrings } from '../../i18n';
@@ -17,6 +17,8 @@ interface ReorderListProps<T> {
   renderItem: (item: T, index: number) => ReactNode;
   onReorder: (items: T[]) => void;
 }
+
+const FIRST_ROWS = 20;
 
 function Handle({ onPress, ...place }: Place & { onPress: () => void }) {
   const t = useStrings('common');
@@ -61,6 +63,8 @@ export function ReorderList<T>({
   const scroller = use(ScreenScroll);
   const [pressed, setPressed] = useState<T>();
   const dragged = useRef(false);
+  // Dragging needs every row mounted. Those below the first screen follow without holding it up.
+  const whole = useDeferredValue(true, items.length <= FIRST_ROWS);
 
   const placeOf = (item: T): Place => {
     const index = items.findIndex((other) => keyOf(other) === keyOf(item));
@@ -78,7 +82,7 @@ export function ReorderList<T>({
   return (
     <View>
       <Sortable.Grid
-        data={items as T[]}
+        data={whole ? (items as T[]) : items.slice(0, FIRST_ROWS)}
         keyExtractor={keyOf}
         customHandle
         overDrag="vertical"
@@ -92,8 +96,10 @@ export function ReorderList<T>({
         autoScrollActivationOffset={[75, 160]}
         onOrderChange={() => (dragged.current = true)}
         onActiveItemDropped={() => (dragged.current = false)}
-        onDragEnd={({ data, fromIndex, toIndex }) =>
-          fromIndex === toIndex ? press(items[fromIndex]) : onReorder(data)
+        onDragEnd={({ fromIndex, toIndex }) =>
+          fromIndex === toIndex
+            ? press(items[fromIndex])
+            : onReorder(movedTo(items, fromIndex, toIndex))
         }
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === items.length - 1}>

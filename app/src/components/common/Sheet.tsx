@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,11 +15,14 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const PULL_TO_CLOSE = 32;
+
 /** Rises from the bottom, scrolls when it is long, and stays above the keyboard. */
 export function Sheet({ visible, title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const t = useStrings('common');
   const { bottom } = useSafeAreaInsets();
+  const grabbedAt = useRef(0);
   if (!visible) return null;
   return (
     <Modal
@@ -41,13 +44,21 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
           onAccessibilityEscape={onClose}
           style={styles.sheet}
         >
-          <View style={styles.grabBar} />
-          <Inline style={styles.header}>
-            <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon={X} tone="quiet" label={t('close')} onPress={onClose} />
-          </Inline>
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={({ nativeEvent }) => void (grabbedAt.current = nativeEvent.pageY)}
+            onResponderRelease={({ nativeEvent }) => {
+              if (nativeEvent.pageY - grabbedAt.current > PULL_TO_CLOSE) onClose();
+            }}
+          >
+            <View style={styles.grabBar} />
+            <Inline style={styles.header}>
+              <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} tone="quiet" label={t('close')} onPress={onClose} />
+            </Inline>
+          </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}

@@ -94,6 +94,7 @@ export function CandleChart(props: CandleChartProps) {
             formatYLabel={formatPrice}
             selectedIndex={selected === undefined ? -1 : selected + 1}
             crosshair
+            activeDot={false}
             interaction={{
               mode: 'tap',
               onSelect: ({ index }) =>

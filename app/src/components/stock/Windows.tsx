@@ -52,7 +52,10 @@ export function Windows(props: WindowsProps) {
     <Section title={t('windows')} note={t('windowsNote')}>
       <RowGroup>
         {HIGH_LOW_WINDOWS.map((days) => (
-          <Inline key={days} style={{ paddingHorizontal: space.md, paddingVertical: 10 }}>
+          <Inline
+            key={days}
+            style={{ alignItems: 'flex-start', paddingHorizontal: space.md, paddingVertical: 10 }}
+          >
             <Level {...props} type="N_DAY_HIGH" days={days} />
             <Level {...props} type="N_DAY_LOW" days={days} />
           </Inline>

@@ -3,7 +3,7 @@ import type { WatchItem } from '@stock-voice-alert/core/model';
 import { joinClauses, percentMove } from '@stock-voice-alert/core/phrasing';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bell from 'lucide-react-native/icons/bell';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { selectAlertsOf } from '../../features/alerts/alertsSlice';
 import { useListenerView } from '../../features/listening/hooks';
 import { useLabel, useScript, useShownLanguage, useStrings } from '../../i18n';
@@ -44,7 +44,8 @@ export function QuoteRow({ item, ...tap }: TapProps & { item: WatchItem }) {
 
   return (
     <Tap
-      aria-label={joinClauses(spoken, language)}
+      // A browser names the row by its text, which voice control must be able to match.
+      aria-label={Platform.OS === 'web' ? undefined : joinClauses(spoken, language)}
       {...{ 'aria-current': beingRead || undefined }}
       testID={`stock-${key}`}
       {...tap}
@@ -62,7 +63,11 @@ export function QuoteRow({ item, ...tap }: TapProps & { item: WatchItem }) {
             {tickerOf(item)}
           </Text>
           {alerts > 0 && (
-            <Inline style={styles.alerts}>
+            <Inline
+              role="img"
+              aria-label={t('alertCount', { count: alerts })}
+              style={styles.alerts}
+            >
               <Icon icon={Bell} tone="quiet" size={12} />
               <Text variant="caption" tone="quiet">
                 {alerts}

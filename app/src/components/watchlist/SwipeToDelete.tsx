@@ -9,27 +9,23 @@ import { Icon, Tap, Text } from '../design';
 interface SwipeToDeleteProps {
   /** The list reuses rows: a new id starts closed. */
   id: string;
-  label: string;
+  /** Shown on the button, since the row's own name slides out of sight. */
+  name: string;
   onDelete: () => void;
-  /** `close` is given while the row is swiped aside, when a tap should only put it back. */
-  children: (close: (() => void) | undefined) => ReactNode;
+  /** While the row is swiped aside, a tap only puts it back, so it must do nothing else. */
+  children: (swiped: boolean) => ReactNode;
 }
 
 /** A swipe uncovers the button and a tap deletes, so that a stray swipe costs nothing. */
-export function SwipeToDelete({ id, label, onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ id, name, onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
-  const t = useStrings('common');
+  const t = useStrings('watchlist');
   const row = useRef<SwipeableMethods>(null);
   const [swipedId, setSwipedId] = useState<string>();
   const swiped = swipedId === id;
-  const draggedAt = useRef(0);
   useEffect(() => {
     if (!swiped) row.current?.reset();
   }, [swiped]);
-  const close = () => {
-    // A browser ends a drag with a click.
-    if (Date.now() - draggedAt.current > 150) row.current?.close();
-  };
   return (
     <View {...{ dataSet: { swipe: '' } }}>
       <Swipeable
@@ -37,41 +33,46 @@ export function SwipeToDelete({ id, label, onDelete, children }: SwipeToDeletePr
         overshootRight={false}
         rightThreshold={32}
         onSwipeableOpenStartDrag={() => setSwipedId(id)}
-        onSwipeableWillOpen={() => (draggedAt.current = Date.now())}
         onSwipeableClose={() => setSwipedId(undefined)}
         renderRightActions={() => (
           <View style={styles.slot}>
             {swiped && (
               <Tap
-                aria-label={label}
                 onPress={() => {
                   setSwipedId(undefined);
                   onDelete();
                 }}
                 style={styles.button}
               >
-                <Icon icon={Trash} tone="caution" />
-                <Text variant="caption" tone="caution" maxFontSizeMultiplier={1.4}>
-                  {t('delete')}
+                <Icon icon={Trash} tone="caution" size={18} />
+                <Text
+                  variant="caption"
+                  tone="caution"
+                  centered
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {t('remove', { name })}
                 </Text>
               </Tap>
             )}
           </View>
         )}
       >
-        <View style={styles.cover}>{children(swiped ? close : undefined)}</View>
+        <View style={styles.cover}>{children(swiped)}</View>
       </Swipeable>
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  slot: { width: 84 },
+  slot: { width: 112 },
   button: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: 4,
     backgroundColor: colors.tint.caution,
   },
   cover: { backgroundColor: colors.card },

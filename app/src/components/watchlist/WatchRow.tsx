@@ -38,12 +38,12 @@ export const WatchRow = memo(function WatchRow({ item, index, total, onEdit }: W
   });
   return (
     <CardSlice first={index === 0} last={index === total - 1}>
-      <SwipeToDelete id={key} label={remove.label} onDelete={remove.run}>
-        {(close) => (
+      <SwipeToDelete id={key} name={name} onDelete={remove.run}>
+        {(swiped) => (
           <QuoteRow
             item={item}
-            onPress={close ?? (() => navigation.navigate('StockDetail', { key }))}
-            onLongPress={close ? undefined : onEdit}
+            onPress={swiped ? undefined : () => navigation.navigate('StockDetail', { key })}
+            onLongPress={swiped ? undefined : onEdit}
             {...readerActions([remove, ...moves])}
           />
         )}

@@ -24,8 +24,8 @@ export const player = {
   nothingToRead: { zh: '自选里还没有股票', en: 'No stocks to read yet' },
   offline: { zh: '连接已断开', en: 'Connection lost' },
   offlineHint: {
-    zh: '显示的是最后的行情，正在重连。',
-    en: 'Showing the last quotes. Reconnecting.',
+    zh: '显示的是最后收到的行情。',
+    en: 'Showing the last quotes.',
   },
   retryNow: { zh: '重试', en: 'Retry' },
   noServer: { zh: '还没有设置服务器', en: 'No server is set' },
