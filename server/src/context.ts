@@ -85,9 +85,18 @@ export function openContext({ source, dataDir, env, wallClock, onError }: Contex
     saveMarket: () => keeper.sync(market),
     warnings: new Map(),
   };
+  // A full disk fails again every second. The log has it once, and `/health` until it is mended.
+  const sync = () =>
+    keeper.sync(market).then(
+      () => context.warnings.delete('saving'),
+      (error: unknown) => {
+        if (!context.warnings.has('saving')) onError(error);
+        context.warnings.set('saving', 'Names and bars cannot be saved. The log has the cause.');
+      },
+    );
   const timers = [
     setInterval(() => market.clock.tick(), CLOCK_CHECK_MS),
-    setInterval(() => void keeper.sync(market).catch(onError), SYNC_MS),
+    setInterval(() => void sync(), SYNC_MS),
     setInterval(() => void keeper.saveQuotes(market).catch(onError), SAVE_QUOTES_MS),
   ].map((timer) => timer.unref());
 

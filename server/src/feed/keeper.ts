@@ -1,10 +1,22 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { quoteSchema } from '@stock-voice-alert/core/model';
 import { z } from 'zod';
 import { jsonFile } from '../jsonFile';
+import { SetupError } from '../settings';
 import { Archive } from './archive';
 import type { MarketState } from './marketState';
 import type { Source } from './source';
+
+function writable(folder: string): string {
+  try {
+    mkdirSync(folder, { recursive: true });
+    accessSync(folder, constants.W_OK);
+    return folder;
+  } catch (error) {
+    throw new SetupError(`Cannot write to the data folder: ${(error as Error).message}`);
+  }
+}
 
 /** Keeps a market state and the data folder in step. */
 export class Keeper {
@@ -16,7 +28,7 @@ export class Keeper {
 
   constructor(dataDir: string, feed: Source['feed']) {
     const feedDir = join(dataDir, feed);
-    this.own = feed === 'live' || feed === 'rehearsal' ? new Archive(feedDir) : undefined;
+    this.own = feed === 'live' || feed === 'rehearsal' ? new Archive(writable(feedDir)) : undefined;
     const imported = feed === 'rehearsal' || feed === 'replay' ? [Archive.live(dataDir)] : [];
     this.archives = this.own ? [...imported, this.own] : imported;
     this.lastQuotes =

@@ -222,6 +222,12 @@ describe('the data folder', () => {
     expect(market.clock.marketId).toBe(first.market.clock.marketId);
   });
 
+  test('a live feed does not start where it could keep nothing', async () => {
+    const dataDir = join(tempFolder(), 'a-file');
+    writeFileSync(dataDir, '');
+    await expect(open({ dataDir })).rejects.toThrow(/Cannot write to the data folder/);
+  });
+
   test('a rehearsal reads what was imported and leaves no trace in it', async () => {
     const dataDir = tempFolder();
     await Archive.live(dataDir).addBars(new Map([['SH600000', LAST_WEEK]]));
