@@ -1,6 +1,13 @@
 import { keyOf } from '../market';
 import { levelOf, MAX_ALERTS, type Alert } from '../model';
-import { mergeField, mergeRecords, partOf, type Copies, type Merged } from './threeWay';
+import {
+  mergeField,
+  mergeFields,
+  mergeRecords,
+  partOf,
+  type Copies,
+  type Merged,
+} from './threeWay';
 
 /** What an alert watches for. Its parts make no sense apart, so they merge as one. */
 export const subjectOf = (alert: Alert): string =>
@@ -32,17 +39,12 @@ function mergeAlert(copies: Copies<Alert>): Alert {
   // What happened to the old level says nothing about the new one.
   const merged =
     conditions.local === conditions.remote
-      ? {
-          ...remote,
-          state: mergeState(copies),
-          basis: mergeField(copies, 'basis'),
-          madeOn: mergeField(copies, 'madeOn') ?? remote.madeOn,
-        }
+      ? { ...mergeFields(copies), state: mergeState(copies) }
       : conditions.local === conditions.base
         ? remote
         : local;
   const state = repeat === 'EVERY' && merged.state === 'TRIGGERED' ? 'ACTIVE' : merged.state;
-  return { ...merged, repeat, state, lastTriggeredAt };
+  return { ...merged, repeat, state, lastTriggeredAt, madeOn: merged.madeOn ?? remote.madeOn };
 }
 
 export const mergeAlerts = (copies: Copies<Alert[]>): Merged<Alert[]> =>
@@ -55,7 +57,7 @@ export const mergeAlerts = (copies: Copies<Alert[]>): Merged<Alert[]> =>
       (added.madeOn ?? kept.madeOn) === kept.madeOn,
     joinTwins: (added, kept) =>
       added.state === 'ACTIVE' && kept.state !== 'ACTIVE'
-        ? { ...kept, state: 'ACTIVE', basis: added.basis }
+        ? { ...kept, state: 'ACTIVE', basis: added.basis, setAt: added.setAt }
         : kept,
     limit: MAX_ALERTS,
   });

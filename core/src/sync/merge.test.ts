@@ -85,6 +85,7 @@ describe('merging alerts', () => {
       { ...every, state: 'PAUSED', lastTriggeredAt: LATER },
     ],
     ['made to repeat while it fired', {}, every, fired, { ...every, lastTriggeredAt: LATER }],
+    ['resumed here', { state: 'PAUSED' }, { setAt: LATER }, { state: 'PAUSED' }, { setAt: LATER }],
     ['stamped by the server', {}, {}, { madeOn: 'live' }, { madeOn: 'live' }],
   ])('%s', (_, base, local, remote, expected) => {
     const copy = (fields) => [alertOn('a', fields)];

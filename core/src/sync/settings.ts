@@ -8,7 +8,7 @@ import {
   type NewsSettings,
   type Settings,
 } from '../model';
-import { isSame, mergeField, mergeMembers, mergeValue, partOf, type Copies } from './threeWay';
+import { isSame, mergeFields, mergeMembers, mergeValue, partOf, type Copies } from './threeWay';
 
 /** Where only one side changed a thing, it is taken whole, in the form that it was written. */
 function mergeWith<T>(copies: Copies<T>, combine: (copies: Copies<T>) => T): T {
@@ -16,14 +16,6 @@ function mergeWith<T>(copies: Copies<T>, combine: (copies: Copies<T>) => T): T {
   const bothChanged = !isSame(base, local) && !isSame(base, remote) && !isSame(local, remote);
   return bothChanged ? combine(copies) : mergeValue(copies);
 }
-
-const mergeFields = <T extends object>(copies: Copies<T>): T =>
-  Object.fromEntries(
-    Object.keys({ ...copies.local, ...copies.remote }).map((field) => [
-      field,
-      mergeField(copies, field as keyof T),
-    ]),
-  ) as T;
 
 function mergeBroadcast(copies: Copies<BroadcastSettings>): BroadcastSettings {
   const items = mergeMembers(partOf(copies, (copy) => copy.items));

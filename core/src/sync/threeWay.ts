@@ -28,6 +28,14 @@ export const mergeValue = <T>({ base, local, remote }: Copies<T>): T =>
 export const mergeField = <T, Field extends keyof T>(copies: Copies<T>, field: Field): T[Field] =>
   mergeValue(partOf(copies, (copy) => copy[field]));
 
+export const mergeFields = <T extends object>(copies: Copies<T>): T =>
+  Object.fromEntries(
+    Object.keys({ ...copies.local, ...copies.remote }).map((field) => [
+      field,
+      mergeField(copies, field as keyof T),
+    ]),
+  ) as T;
+
 /** Keeps what either side added, drops what either removed, and follows the side that reordered. */
 export function mergeMembers<Key>(copies: Copies<readonly Key[]>): Key[] {
   const { base, local, remote } = partOf(copies, (keys) => new Set(keys));

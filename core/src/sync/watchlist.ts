@@ -1,6 +1,6 @@
 import { keyOf } from '../market';
 import { MAX_WATCH_ITEMS, type WatchItem } from '../model';
-import { mergeField, mergeRecords, partOf, type Copies, type Merged } from './threeWay';
+import { mergeFields, mergeRecords, partOf, type Copies, type Merged } from './threeWay';
 
 const inReadingOrder = (items: readonly WatchItem[]) =>
   [...items].sort((a, b) => a.sortIndex - b.sortIndex);
@@ -9,11 +9,7 @@ export function mergeWatchlists(copies: Copies<WatchItem[]>): Merged<WatchItem[]
   const { value, leftOut } = mergeRecords(partOf(copies, inReadingOrder), {
     // A stock that was removed and added again is a new entry, which an older removal leaves alone.
     identityOf: (item) => `${keyOf(item)} ${item.addedAt}`,
-    mergeOne: (item) => ({
-      ...item.remote,
-      name: mergeField(item, 'name'),
-      nickname: mergeField(item, 'nickname'),
-    }),
+    mergeOne: mergeFields,
     areTwins: (added, kept) => keyOf(added) === keyOf(kept),
     joinTwins: (added, kept) => ({ ...kept, nickname: kept.nickname ?? added.nickname }),
     limit: MAX_WATCH_ITEMS,

@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import {
@@ -58,6 +60,15 @@ describe('the embedded database', () => {
     expect(acknowledged).toBeGreaterThanOrEqual(30);
     expect([acknowledged, acknowledged + 1]).toContain(threshold);
   }, 120_000);
+
+  it('is made again after a crash half-way through making it', async () => {
+    const dataDir = tempFolder();
+    mkdirSync(join(dataDir, 'accounts'));
+    writeFileSync(join(dataDir, 'accounts', 'PG_VERSION'), '');
+    writeFileSync(join(dataDir, 'accounts.unfinished'), '');
+    const li = await (await accountServer({ dataDir })).signUp('li');
+    expect(await li.read('/alerts')).toEqual([]);
+  });
 
   it('is not opened by a second server, which goes on serving the market', async () => {
     const dataDir = await folderWithDatabase();

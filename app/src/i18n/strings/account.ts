@@ -4,7 +4,7 @@ export const account = {
   headline: { zh: '不用盯盘，\n听就行了', en: 'The market,\nread aloud' },
   pitch: {
     zh: '自选股按时播报，到价、异动马上开口提醒。开车、上班，手机放一边就好。',
-    en: 'Hear your A-share watchlist on a timer, and your alerts the moment they trigger. Put the phone away.',
+    en: 'Hear your A-share watchlist on a timer, and your alerts the moment they trigger.',
   },
   asGuest: { zh: '以游客身份继续', en: 'Continue as guest' },
   signIn: { zh: '登录', en: 'Sign in' },
@@ -77,7 +77,7 @@ export const account = {
     en: 'An account holds {{stocks}} stocks and {{alerts}} alerts. These were left out',
   },
   missed: {
-    zh: '你不在时有{{count}}条提醒，已写入记录。',
+    zh: '你不在时有{{count}}条预警触发，已写入记录。',
     en: '{{count}} alerts triggered while you were away. See the Log.',
     enOne: 'An alert triggered while you were away. See the Log.',
   },
@@ -158,7 +158,7 @@ export const account = {
   signOut: { zh: '退出登录', en: 'Sign out' },
   signOutTitle: { zh: '退出登录？', en: 'Sign out?' },
   signOutMessage: {
-    zh: '自选股、预警和设置保留在账号中。它们和记录会从本机清除，本机也不再收到提醒。',
+    zh: '自选股、预警和设置保留在账号中。它们和记录会从本机清除，本机也不再收到预警。',
     en: 'Your watchlist, alerts and settings stay in your account. They and the log leave this device, which gets no more alerts.',
   },
   signOutUnsent: {
