@@ -28,26 +28,25 @@ function barIn({ date, figures }: Row): SourceBar | string | undefined {
  * could not be read: across a lost day, a changed previous close would pass for a dividend.
  */
 export function runsOf(rows: readonly Row[], problems: RowProblem[]): Map<StockKey, SourceBar[][]> {
-  const bars = new Map<Row, SourceBar>();
-  for (const row of rows) {
+  const usable = rows.filter((row) => {
     const bar = barIn(row);
     if (typeof bar === 'string') problems.push({ row: row.row, message: bar });
-    else if (bar) bars.set(row, bar);
-  }
+    return typeof bar === 'object';
+  });
   problems.sort((a, b) => a.row - b.row);
-  const stretches = new Map<Row, number>();
+  const problemsAbove = new Map<Row, number>();
   let passed = 0;
-  for (const row of problems.length > 0 ? bars.keys() : []) {
+  for (const row of problems.length > 0 ? usable : []) {
     while ((problems[passed]?.row ?? Infinity) < row.row) passed++;
-    stretches.set(row, passed);
+    problemsAbove.set(row, passed);
   }
   const stocks = new Map<StockKey, SourceBar[][]>();
-  for (const [key, own] of byStock([...bars.keys()])) {
+  for (const [key, own] of byStock(usable)) {
     const runs: SourceBar[][] = [];
     own.sort(inTimeOrder).forEach((row, index) => {
       const before = own[index - 1];
-      if (!before || stretches.get(before) !== stretches.get(row)) runs.push([]);
-      runs.at(-1)?.push(bars.get(row) as SourceBar);
+      if (!before || problemsAbove.get(before) !== problemsAbove.get(row)) runs.push([]);
+      runs.at(-1)?.push(barIn(row) as SourceBar);
     });
     stocks.set(key, runs);
   }

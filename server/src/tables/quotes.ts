@@ -2,7 +2,11 @@ import { beijingIso, instantOn } from '@stock-voice-alert/core/calendar';
 import { roundTo } from '@stock-voice-alert/core/market';
 import type { Quote } from '@stock-voice-alert/core/model';
 import { BOOK_LEVELS, type BookSide } from './columns';
+import { remembering } from './remembering';
 import type { Figures, Row } from './rows';
+
+const midnightOf = remembering((date: string) => instantOn(date));
+const isoOf = remembering(beijingIso);
 
 const levelFields = (side: BookSide) =>
   BOOK_LEVELS.map((level) => [`${side}${level}`, `${side}${level}Vol`] as const);
@@ -42,7 +46,7 @@ export function floatOf({ floatShares, floatValue, price, close, prevClose }: Fi
 /** The instant of a row that has a date. Without a time of day it takes `otherwise`. */
 export const instantOf = ({ date, time }: Row, otherwise?: number): number | undefined => {
   const sinceMidnight = time ?? otherwise;
-  return date && sinceMidnight !== undefined ? instantOn(date, sinceMidnight) : undefined;
+  return date && sinceMidnight !== undefined ? midnightOf(date) + sinceMidnight : undefined;
 };
 
 /** A stock that has not traded may have a blank price, but then it has a previous close. */
@@ -59,7 +63,7 @@ export function quoteOf(row: Row, instant: number, priceField: 'price' | 'close'
   return {
     code: stock.code,
     market: stock.market,
-    time: beijingIso(instant),
+    time: isoOf(instant),
     price: figures[priceField] ?? 0,
     name: row.name,
     sector: row.sector,

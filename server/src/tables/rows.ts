@@ -1,16 +1,12 @@
 import { stripVTControlCharacters } from 'node:util';
 import { keyOf, tidyName } from '@stock-voice-alert/core/market';
-import {
-  type Quote,
-  quoteSchema,
-  type StockId,
-  type StockKey,
-} from '@stock-voice-alert/core/model';
-import { stockOf } from './codes';
+import { type Quote, type StockId, type StockKey } from '@stock-voice-alert/core/model';
+import { type CodeCell, stockOf } from './codes';
 import { type Column, type Field, isNumberField, type NumberField } from './columns';
 import { RowError, type RowProblem, shown, TableError } from './errors';
 import { type DateOrder, dateOrderOf, type Moment, momentOf } from './moments';
 import { numberOf, textOf } from './numbers';
+import { remembering } from './remembering';
 import type { Table } from './table';
 
 export type Figures = Partial<Record<NumberField, number>>;
@@ -33,20 +29,8 @@ export interface RowOptions {
 type Cells = readonly unknown[];
 
 const MAX_NAME_LENGTH = 40;
+const MAX_BOOK_LEVELS = 10;
 const SIGNED = /^(change|changePct|orderRatio|mainNetFlow|\w+Net)$/;
-const REMEMBERED = 50_000;
-
-/** Codes and dates repeat down a table, so each spelling is read once. */
-function remembering<T>(read: (text: string) => T): (text: string) => T {
-  const known = new Map<string, T>();
-  return (text) => {
-    const found = known.get(text);
-    if (found !== undefined) return found;
-    const value = read(text);
-    if (known.size < REMEMBERED) known.set(text, value);
-    return value;
-  };
-}
 
 /** Reads one column of each row, and names the column in any complaint. */
 function cellReader<T>(column: Column | undefined, read: (cell: unknown) => T | undefined) {
@@ -59,16 +43,15 @@ function cellReader<T>(column: Column | undefined, read: (cell: unknown) => T | 
   };
 }
 
-export function textReader<T = string>(
-  table: Table,
-  field: Field,
-  read: (text: string) => T = (text) => text as T,
-) {
-  return cellReader(table.columns.get(field), (cell) => {
+export const textReader = (table: Table, field: Field) =>
+  cellReader(table.columns.get(field), textOf);
+
+/** Turns a reader of text into one of cells. */
+const ofText = <T>(read: (text: string) => T) =>
+  remembering((cell: unknown) => {
     const text = textOf(cell);
     return text === undefined ? undefined : read(text);
   });
-}
 
 /** Joins the date and time columns, either of which may hold both. */
 export function momentReader(table: Table): (cells: Cells) => Moment {
@@ -84,10 +67,9 @@ export function momentReader(table: Table): (cells: Cells) => Moment {
     return order;
   }
   const reader = (field: 'date' | 'time') =>
-    textReader(
-      table,
-      field,
-      remembering((text) => momentOf(text, field === 'date', orderInTable)),
+    cellReader(
+      table.columns.get(field),
+      ofText((text) => momentOf(text, field === 'date', orderInTable)),
     );
   const [dateOf, timeOf] = [reader('date'), reader('time')];
   return (cells) => {
@@ -96,22 +78,31 @@ export function momentReader(table: Table): (cells: Cells) => Moment {
   };
 }
 
-function nameOf(text: string): string | undefined {
+const nameOf = ofText((text) => {
   if (text.length > MAX_NAME_LENGTH) throw new RowError(`is over ${MAX_NAME_LENGTH} characters`);
   return tidyName(stripVTControlCharacters(text).replace(/\p{Cc}/gu, ' ')) || undefined;
-}
+});
+
+const isSize = (value: unknown) => typeof value === 'number' && value >= 0 && value < Infinity;
+const isLevel = (level: unknown) =>
+  Array.isArray(level) && level.length === 2 && isSize(level[0]) && isSize(level[1]);
+const isBook = (cell: unknown): cell is Quote['bids'] =>
+  Array.isArray(cell) && cell.length <= MAX_BOOK_LEVELS && cell.every(isLevel);
 
 function bookOf(cell: unknown): Quote['bids'] {
   if (cell === undefined || cell === null) return undefined;
-  const levels = Array.isArray(cell)
-    ? cell.map((level: unknown) =>
-        Array.isArray(level) ? level.map((value) => numberOf(value, '.') ?? 0) : level,
-      )
-    : cell;
-  const book = quoteSchema.shape.bids.safeParse(levels);
-  if (!book.success) throw new RowError('is not a list of up to 10 [price, shares] pairs');
-  return book.data;
+  if (isBook(cell)) return cell;
+  const asNumbers = (level: unknown) =>
+    Array.isArray(level) && level.map((value) => numberOf(value, '.') ?? 0);
+  const book = Array.isArray(cell) && cell.map(asNumbers);
+  if (isBook(book)) return book;
+  throw new RowError(`is not a list of up to ${MAX_BOOK_LEVELS} [price, shares] pairs`);
 }
+
+type Identity = Pick<Row, 'stock' | 'key'>;
+
+/** For each spelling of a code, what it was last read as and the cells that were beside it. */
+const lastReadingOf = remembering((): { cell?: CodeCell; identity?: Identity } => ({}));
 
 function stockReader(table: Table, { stock, indexes }: RowOptions) {
   const codeColumn = table.columns.get('code');
@@ -120,22 +111,26 @@ function stockReader(table: Table, { stock, indexes }: RowOptions) {
       'It has no code column. Add one, or put the code in the name of the file, as in 600000.SH.csv.',
     );
   }
+  const given = !codeColumn && stock && { stock, key: keyOf(stock) };
   const [codeOf, marketOf] = [textReader(table, 'code'), textReader(table, 'market')];
-  const known = new Map<string, { stock: StockId; key: StockKey }>();
-  return (cells: Cells, name: string | undefined) => {
+  return (cells: Cells, name: string | undefined): Identity => {
+    if (given) return given;
     const [code, market] = [codeOf(cells), marketOf(cells)];
-    const spelling = `${code} ${market} ${name}`;
-    let found = known.get(spelling);
-    if (!found) {
-      const mayLackZeros =
-        table.format === 'text' || typeof cells[codeColumn?.index ?? 0] === 'number';
-      const id = code
-        ? stockOf({ code, market, name, mayLackZeros, indexes })
-        : !codeColumn && stock;
-      if (!id) throw new RowError('has no code');
-      known.set(spelling, (found = { stock: id, key: keyOf(id) }));
-    }
-    return found;
+    if (!code || code.length > MAX_NAME_LENGTH) throw new RowError('has no code');
+    const mayLackZeros =
+      table.format === 'text' || typeof cells[codeColumn?.index ?? 0] === 'number';
+    const last = lastReadingOf(code);
+    const { cell, identity } = last;
+    const same =
+      cell?.mayLackZeros === mayLackZeros &&
+      cell.market === market &&
+      cell.name === name &&
+      cell.indexes === indexes;
+    if (same && identity) return identity;
+    const read = { code, market, name, mayLackZeros, indexes };
+    const id = stockOf(read);
+    last.cell = read;
+    return (last.identity = { stock: id, key: keyOf(id) });
   };
 }
 
@@ -175,18 +170,22 @@ export function readRows(
     return [{ field, read }];
   });
   const [stockIn, momentIn] = [stockReader(table, options), momentReader(table)];
-  const nameIn = textReader(table, 'name', remembering(nameOf));
-  const sectorIn = textReader(table, 'sector', remembering(nameOf));
+  const nameIn = cellReader(table.columns.get('name'), nameOf);
+  const sectorIn = cellReader(table.columns.get('sector'), nameOf);
   const bookReader = (side: Field) =>
     cellReader(table.format === 'json' ? table.columns.get(side) : undefined, bookOf);
   const [bidsIn, asksIn] = [bookReader('bids'), bookReader('asks')];
 
+  // Copies of one shape stay fast objects, where many added keys would make each a hash table.
+  const blank: Figures = {
+    ...Object.fromEntries(figureReaders.map(({ field }) => [field, undefined])),
+  };
   const rows: Row[] = [];
   const problems = readEach(table, (cells, row) => {
     const name = nameIn(cells);
     const { stock, key } = stockIn(cells, name);
     const { date, time } = momentIn(cells);
-    const figures: Figures = {};
+    const figures = { ...blank };
     for (const { field, read } of figureReaders) figures[field] = read(cells);
     const [sector, bids, asks] = [sectorIn(cells), bidsIn(cells), asksIn(cells)];
     rows.push({ row, stock, key, date, time, name, sector, bids, asks, figures });
