@@ -149,7 +149,7 @@ describe('an ex-dividend day', () => {
       { 20: resume },
     );
     expect(result.texts()).toEqual([
-      '浦发银行已除权除息，请检查价格提醒，已暂停股价跌到18元的提醒',
+      '浦发银行已除权除息，请检查价格预警，已暂停股价跌到18元的预警',
     ]);
     expect(result.states).toEqual({ stop: 'ACTIVE' });
   });

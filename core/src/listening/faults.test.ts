@@ -178,7 +178,7 @@ describe('interruptions', () => {
       steps: [...opening([BANK]), quote(5, 10.1), act(6, 'call-start'), act(40, 'call-end')],
     });
     expect(result.texts().slice(1)).toEqual([
-      '继续播报，刚才有1条提醒',
+      '继续播报，刚才有1条预警',
       '10:00，浦发银行涨到10.1元，现价10.1元',
     ]);
     expect(result.log).toMatchObject([{ spoken: true }]);

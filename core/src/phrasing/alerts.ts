@@ -141,7 +141,7 @@ export function adjustmentSentence(
   const name = nameWords(stock);
   const review = worded(
     {
-      zh: `${name.zh}已除权除息，请检查价格提醒`,
+      zh: `${name.zh}已除权除息，请检查价格预警`,
       en: `${name.en} has gone ex-dividend, so review its price alerts`,
     },
     tongue,
@@ -152,8 +152,8 @@ export function adjustmentSentence(
     tongue,
   );
   const notice = {
-    zh: `已暂停${names}的提醒`,
-    yue: `暂停咗${names}嘅提醒`,
+    zh: `已暂停${names}的预警`,
+    yue: `暂停咗${names}嘅预警`,
     en: `paused: ${names}`,
   };
   return joinClauses([review, worded(notice, tongue)], tongue);

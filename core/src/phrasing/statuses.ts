@@ -24,9 +24,9 @@ export const catchUpWords = (alerts: number): Phrase =>
   alerts === 0
     ? { zh: '继续播报', en: 'Listening again' }
     : {
-        zh: `继续播报，刚才有${alerts}条提醒`,
-        tw: `继续播报，刚才有${alerts}则提醒`,
-        yue: `继续播报，头先有${alerts}个提醒`,
+        zh: `继续播报，刚才有${alerts}条预警`,
+        tw: `继续播报，刚才有${alerts}则预警`,
+        yue: `继续播报，头先有${alerts}个预警`,
         en: `Listening again, with ${alerts} missed ${alerts === 1 ? 'alert' : 'alerts'}`,
       };
 
