@@ -1,7 +1,11 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, notifyManager, QueryClient } from '@tanstack/react-query';
 
-// Its default is a timer, and on a locked phone those would pile up all day.
-notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
+// On screen, a redraw waits for a timer, so that the listener judges new quotes and asks for an
+// alert's audio first. On a locked phone timers would pile up all day.
+notifyManager.setScheduler((notify) => {
+  if (focusManager.isFocused()) setTimeout(notify, 0);
+  else void Promise.resolve().then(notify);
+});
 
 export const queryClient = new QueryClient({
   // axios does the retrying, and only a request can tell whether a server on the LAN is there.

@@ -9,6 +9,7 @@ import {
   type ServedQuote,
   type StockKey,
 } from '@stock-voice-alert/core/model';
+import { notifyManager } from '@tanstack/react-query';
 import { z } from 'zod';
 import { queryClient } from '../../lib/queryClient';
 
@@ -33,7 +34,10 @@ export const cachedQuote = (key: StockKey): ServedQuote | undefined =>
   queryClient.getQueryData<ServedQuote>(quoteKey(key));
 
 export function cacheQuotes(quotes: readonly ServedQuote[]): void {
-  for (const quote of quotes) queryClient.setQueryData(quoteKey(keyOf(quote)), quote);
+  // One redraw for all the rows.
+  notifyManager.batch(() => {
+    for (const quote of quotes) queryClient.setQueryData(quoteKey(keyOf(quote)), quote);
+  });
 }
 
 /** What is cached of a kind with these items added, newest first. */
