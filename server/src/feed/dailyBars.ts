@@ -36,15 +36,15 @@ export function barOf(quote: Quote): SourceBar | undefined {
   return { date, ...flat, volume: 0, prevClose };
 }
 
-function exDateRatio(stock: StockId, before: Bar, bar: SourceBar, amendments: Amendments): number {
+/** How prices were adjusted between two bars. Undefined where days are missing between them. */
+function exDateRatio(stock: StockId, before: Bar, bar: SourceBar, amendments: Amendments) {
   if (!bar.prevClose || roundToTick(stock, bar.prevClose) === roundToTick(stock, before.close)) {
     return 1;
   }
-  // Across missing days, the same mismatch is an ordinary move.
   const adjacent =
     bar.follows === before.date ||
     beijingDate(previousTradingDay(instantOn(bar.date), amendments)) === before.date;
-  return adjacent ? bar.prevClose / before.close : 1;
+  return adjacent ? bar.prevClose / before.close : undefined;
 }
 
 function rescaled(bar: Bar, factor: number): Bar {
@@ -54,7 +54,10 @@ function rescaled(bar: Bar, factor: number): Bar {
   return { ...bar, open: tidy(open), high: tidy(high), low: tidy(low), close: tidy(close) };
 }
 
-/** The bars up to and including `today`, forward-adjusted for every ex-date before it. */
+/**
+ * The bars up to and including `today`, forward-adjusted for every ex-date before it. They begin
+ * after the last gap, since a high or an average taken across missing days would be false.
+ */
 export function forwardAdjusted(
   stock: StockId,
   bars: readonly SourceBar[],
@@ -71,7 +74,9 @@ export function forwardAdjusted(
     if (volume > 0 || high > low || (adjusted.at(-1)?.date ?? today) === today) {
       adjusted.push(rescaled({ date, open, high, low, close, volume, amount }, factor));
     }
-    if (before && date < today) factor *= exDateRatio(stock, before, bar, amendments);
+    const ratio = before && date < today ? exDateRatio(stock, before, bar, amendments) : 1;
+    if (ratio === undefined) break;
+    factor *= ratio;
   }
   return adjusted.reverse();
 }

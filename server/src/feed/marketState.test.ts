@@ -192,11 +192,11 @@ describe('bars', () => {
     ]);
   });
 
-  test('a move across missing days is no dividend, but one across a suspension is', async () => {
+  test('bars before missing days are held back, but a move across a suspension is a dividend', async () => {
     const { market } = await open();
     const run = [flat('2026-02-02', 20), flat('2026-02-27', 10, { prevClose: 10 })];
     run.forEach((bar) => market.bars.add('SH600000', [bar]));
-    expect(closes(market)[0]).toEqual(['2026-02-02', 20]);
+    expect(closes(market)).toEqual([['2026-02-27', 10]]);
     market.bars.add('SH600000', run);
     expect(closes(market)[0]).toEqual(['2026-02-02', 10]);
   });
