@@ -5,6 +5,8 @@ import { ITEM_PRESETS } from './itemOrder';
 export const INTERVAL_STEP = 5;
 /** The estimate is rough, and a round that overruns by a second costs a whole one. */
 const HEADROOM = 1.1;
+/** A longer list is reckoned from so many of its stocks, since this runs at every tap. */
+const MOST_WORDED = 12;
 
 export type RoundFix = Partial<
   Pick<BroadcastSettings, 'intervalSec' | 'speed' | 'brief' | 'items'>
@@ -28,7 +30,11 @@ export function roundFit(
   language: Language,
 ): RoundFit {
   const { intervalSec, speed } = settings;
-  const lengthWith = (fix: RoundFix) => estimateRound(stocks, { ...settings, ...fix }, language);
+  const stride = Math.ceil(stocks.length / MOST_WORDED);
+  const worded = stocks.filter((_, at) => at % stride === 0);
+  const scale = stocks.length / (worded.length || 1);
+  const lengthWith = (fix: RoundFix) =>
+    scale * estimateRound(worded, { ...settings, ...fix }, language);
   const seconds = lengthWith({});
   const heardEverySec = Math.max(1, Math.ceil(seconds / intervalSec)) * intervalSec;
   const fit = { seconds, heardEverySec, overruns: seconds > intervalSec };

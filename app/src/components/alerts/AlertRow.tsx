@@ -76,7 +76,7 @@ function JudgedRow({ alert, history }: { alert: Alert; history?: DayHistory }) {
     );
 
   return (
-    <SwipeToDelete id={alert.id} label={t('deleteOf', { name })} onDelete={remove}>
+    <SwipeToDelete id={alert.id} name={name} onDelete={remove}>
       {(swiped) => (
         <>
           <Row

@@ -33,7 +33,7 @@ const voiceAbleToRead = (text: string, tongue: Tongue) =>
   tongue === 'en' && !/[a-z]{3}/.test(text) ? 'mandarin' : undefined;
 
 export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }) {
-  const { text, spoken, reason, channel } = entry;
+  const { text, spoken, reason, channel, code } = entry;
   const styles = useStyles();
   const t = useStrings('log');
   const label = useLabel();
@@ -41,9 +41,9 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }) {
   const instant = Date.parse(entry.time);
   const kind = kindOf(entry);
   // The time goes first, or an old price would sound like the present one.
-  const { sounding, toggle } = useSaying([joinClauses([beijingMinute(instant), text], tongue)], {
-    voice: voiceAbleToRead(text, tongue),
-  });
+  const replay = joinClauses([beijingMinute(instant), text], tongue);
+  const voice = voiceAbleToRead(text, tongue);
+  const { sounding, toggle } = useSaying(entry.id, [replay], { voice });
   return (
     <View testID="log-entry" style={[styles.row, !!sounding && styles.sounding]}>
       <View accessible style={styles.words}>
@@ -55,6 +55,11 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }) {
             {...(!channel && { tone: 'brand', icon: BellRing })}
             label={kind ? label(kind) : t('exDividend')}
           />
+          {!!code && (
+            <Text variant="caption" tone="quiet">
+              {code}
+            </Text>
+          )}
         </Inline>
         <Text>{text}</Text>
         {!spoken && (

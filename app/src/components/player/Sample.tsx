@@ -19,7 +19,7 @@ interface SampleProps {
 export function Sample({ title, texts, options, lines }: SampleProps) {
   const t = useStrings('settings');
   const tongue = useTongue();
-  const { sounding, toggle } = useSaying(texts, options);
+  const { sounding, toggle } = useSaying('sample', texts, options);
   return (
     <Inline gap="md">
       <Stack accessible grow style={{ gap: 2 }}>

@@ -15,7 +15,7 @@ import { PREVIEW } from './wording';
 export function HearButton({ voice, name }: { voice: VoiceId; name: string }) {
   const t = useStrings('settings');
   const tongue = tongueOf(voice, useShownLanguage());
-  const { sounding, toggle } = useSaying([worded(PREVIEW, tongue)], { voice });
+  const { sounding, toggle } = useSaying(voice, [worded(PREVIEW, tongue)], { voice });
   return (
     <IconButton
       tinted

@@ -14,7 +14,7 @@ export function VoiceCard() {
   const t = useStrings('settings');
   const [{ voiceId, speed }, change] = useBroadcast();
   const { data: online, isError } = useOnlineVoices();
-  const { sounding, toggle } = useSaying([worded(PREVIEW, useTongue())]);
+  const { sounding, toggle } = useSaying('preview', [worded(PREVIEW, useTongue())]);
   const engine = online?.find(({ id }) => id === voiceId)?.engine;
   const about =
     voiceId === 'device' ? 'deviceHint' : (engine ?? (isError ? 'onlineUnknown' : 'online'));

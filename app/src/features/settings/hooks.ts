@@ -1,7 +1,7 @@
 import { EXAMPLE_QUOTE, roundFit } from '@stock-voice-alert/core/entry';
 import { hasTraded, keyOf } from '@stock-voice-alert/core/market';
 import type { BroadcastSettings, Quote, WatchItem } from '@stock-voice-alert/core/model';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useListenerView } from '../listening/hooks';
 import { cachedQuote } from '../market/marketCache';
@@ -35,8 +35,7 @@ export function useTradedStocks(): { stock: WatchItem; quote: Quote | undefined 
 export function useRoundFit() {
   const stocks = useTradedStocks();
   const language = useAppSelector(selectLanguage);
-  // A hundred stocks take a moment to word, which must not hold up a tick on a checkbox.
-  const settings = useDeferredValue(useBroadcast()[0]);
+  const [settings] = useBroadcast();
   return useMemo(() => {
     const worded = stocks.map(({ stock, quote = EXAMPLE_QUOTE }) => ({ stock, quote }));
     return { ...roundFit(worded, settings, language), stocks: stocks.length };

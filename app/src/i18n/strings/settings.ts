@@ -117,14 +117,14 @@ export const settings = {
     zh: '开始和结束时间相同，不会生效',
     en: 'The two times are the same, so it is never quiet',
   },
-  quietNote: { zh: '按这台设备的本地时间。', en: 'In this device’s local time.' },
+  quietNote: { zh: '设备的本地时间', en: 'Local time' },
 
   whileListening: { zh: '收听时', en: 'While listening' },
   keepAwake: { zh: '保持屏幕常亮', en: 'Keep the screen on' },
   keepAwakeHint: { zh: '只在播报期间，会更耗电', en: 'Only while playing. Uses more battery.' },
   bed: { zh: '背景音音量', en: 'Background sound' },
   bedHint: {
-    zh: '两轮之间的轻柔声音，让锁屏后的播报不被系统停掉。',
+    zh: '轻柔的底噪，让锁屏后的播报不被停掉。',
     en: 'A soft sound between rounds, which keeps a locked phone listening.',
   },
 
@@ -142,7 +142,7 @@ export const settings = {
     en: '{{count}} things need attention',
     enOne: '1 thing needs attention',
   },
-  faultsHint: { zh: '下面列出了原因和解决办法。', en: 'The causes and what to do are below.' },
+  notifications: { zh: '系统通知', en: 'System notifications' },
   server: { zh: '服务器', en: 'Server' },
   serverWell: { zh: '连接正常，响应{{ms}}毫秒。', en: 'Answered in {{ms}} ms.' },
   serverStale: {

@@ -21,11 +21,15 @@ export function SoundCheckScreen() {
   const quiet = useListenerView((view) => view.quiet);
   const { server, online, device, onlineVoice, cannotNotify, checkAgain } = useSoundCheck();
 
-  const findings = [server, online, device];
-  const checking = findings.includes(undefined);
-  const count = [...findings.map((each) => !each?.well), cannotNotify, muted, quiet].filter(
-    Boolean,
-  ).length;
+  const checking = !server || !online || !device;
+  const faults = [
+    muted && t('muted'),
+    quiet && t('quiet'),
+    !server?.well && t('server'),
+    !online?.well && t('onlineVoice'),
+    !device?.well && t('device'),
+    cannotNotify && t('notifications'),
+  ].filter(Boolean);
 
   return (
     <Screen
@@ -40,12 +44,12 @@ export function SoundCheckScreen() {
             title={t('checking')}
             message={t('soundCheckHint')}
           />
-        ) : count > 0 ? (
+        ) : faults.length > 0 ? (
           <EmptyState
             icon={TriangleAlert}
             tone="caution"
-            title={t('faults', { count })}
-            message={t('faultsHint')}
+            title={t('faults', { count: faults.length })}
+            message={faults.join(' · ')}
           />
         ) : (
           <EmptyState icon={AudioLines} title={t('allWell')} message={t('allWellHint')} />
