@@ -9,8 +9,8 @@ import { Icon, Tap, Text } from '../design';
 interface SwipeToDeleteProps {
   /** The list reuses rows: a new id starts closed. */
   id: string;
-  /** Shown on the button, since the row's own name slides out of sight. */
-  name: string;
+  /** Shown on the button, for a row whose own name slides out of sight. */
+  name?: string;
   onDelete: () => void;
   /** While the row is swiped aside, a tap only puts it back, so it must do nothing else. */
   children: (swiped: boolean) => ReactNode;
@@ -20,6 +20,7 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ id, name, onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   const t = useStrings('watchlist');
+  const common = useStrings('common');
   const row = useRef<SwipeableMethods>(null);
   const [swipedId, setSwipedId] = useState<string>();
   const swiped = swipedId === id;
@@ -52,7 +53,7 @@ export function SwipeToDelete({ id, name, onDelete, children }: SwipeToDeletePro
                   numberOfLines={2}
                   maxFontSizeMultiplier={1.3}
                 >
-                  {t('remove', { name })}
+                  {name ? t('remove', { name }) : common('delete')}
                 </Text>
               </Tap>
             )}

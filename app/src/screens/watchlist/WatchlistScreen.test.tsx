@@ -46,7 +46,11 @@ const rowAction = (actionName: string) =>
 
 async function rowsRedrawnBy(change: () => void) {
   const drawn = jest.mocked(looks.useQuoteLook).mockClear();
-  await act(async () => change());
+  await act(async () => {
+    change();
+    // The query cache tells its readers on a timer that was set before this one.
+    await new Promise((done) => setTimeout(done, 0));
+  });
   return [...new Set(drawn.mock.calls.flat())];
 }
 
