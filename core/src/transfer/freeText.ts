@@ -3,6 +3,7 @@ import { codeIn, isGarbled, type Mention } from './mention';
 const CODE =
   /((?:(?:sh|sz|bj)(?:se)?[.:]?)?\d{6,}(?:\.?(?:xshg|xshe|xbei|sh|sz|ss|bj)(?![a-z]*\d))?)/i;
 const SEPARATORS = /[\s,;、。:|/()[\]{}【】「」“”"'$#=`•·!?]+/;
+const LONGEST_WORD = 60;
 const FIGURE = /\d\.\d{1,4}(?!\d)|\d%/;
 // Exchanges pad short names, as in 五 粮 液.
 const PADDING = /(?<=(?:^|\P{Script=Han})\p{Script=Han}) +(?=\p{Script=Han}(?!\p{Script=Han}))/gu;
@@ -12,7 +13,7 @@ function mentionsInLine(text: string, line: number): Mention[] {
     .replace(PADDING, '')
     .split(CODE)
     .flatMap((piece, index) => (index % 2 === 0 ? piece.split(SEPARATORS) : piece))
-    .map((word) => word.replace(/^[.+-]+|[.*+-]+$/g, ''))
+    .map((word) => word.slice(0, LONGEST_WORD).replace(/^[.+-]+|[.*+-]+$/g, ''))
     .filter(Boolean)
     .map((word) => ({
       text: word,

@@ -138,7 +138,7 @@ export function findColumns(headers: readonly string[]): Columns {
   headers.forEach((header, index) => {
     const found = header.length <= LONGEST_HEADER ? recognise(header) : undefined;
     if (found && found.rank < (best.get(found.field)?.rank ?? Infinity)) {
-      best.set(found.field, { ...found, index, header: header.trim() });
+      best.set(found.field, { ...found, index, header });
     }
   });
   return best;

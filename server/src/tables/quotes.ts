@@ -22,16 +22,17 @@ function bookOf(figures: Figures, side: BookSide): Quote['bids'] {
   return levels.slice(0, levels.findLastIndex(([price, size]) => price || size) + 1);
 }
 
+const netOf = (known?: number, bought?: number, sold?: number) =>
+  known && bought !== undefined && sold !== undefined ? roundTo(bought - sold, 2) : undefined;
+
 /** A source with no flows for a stock writes 0 for all that was bought and sold. */
 export function flowsOf(figures: Figures) {
   const known = figures.sBuy || figures.sSell || figures.mBuy || figures.mSell;
-  const net = (bought?: number, sold?: number) =>
-    known && bought !== undefined && sold !== undefined ? roundTo(bought - sold, 2) : undefined;
   return {
-    xlNet: figures.xlNet ?? net(figures.xlBuy, figures.xlSell),
-    lNet: figures.lNet ?? net(figures.lBuy, figures.lSell),
-    mNet: figures.mNet ?? net(figures.mBuy, figures.mSell),
-    sNet: figures.sNet ?? net(figures.sBuy, figures.sSell),
+    xlNet: figures.xlNet ?? netOf(known, figures.xlBuy, figures.xlSell),
+    lNet: figures.lNet ?? netOf(known, figures.lBuy, figures.lSell),
+    mNet: figures.mNet ?? netOf(known, figures.mBuy, figures.mSell),
+    sNet: figures.sNet ?? netOf(known, figures.sBuy, figures.sSell),
   };
 }
 

@@ -53,7 +53,7 @@ function tableOfLines(text: string): Table {
   const hasUnitsRow = below.some(parseUnit) && !below.some((cell) => /\d/.test(cell));
   const columns = findColumns(
     headers.map((header, index) =>
-      hasUnitsRow && parseUnit(below[index] ?? '') ? `${header}(${below[index]})` : header,
+      hasUnitsRow && parseUnit(below[index] ?? '') ? `${header}(${below[index]})` : header.trim(),
     ),
   );
   const headLines = line + (hasUnitsRow ? 2 : 1);
@@ -108,7 +108,7 @@ export function tableOfRecords(records: readonly unknown[]): Table {
   for (const record of records) {
     if (isRecord(record)) for (const key in record) if (keys.size < MAX_COLUMNS) keys.add(key);
   }
-  const headers = [...keys];
+  const headers = [...findColumns([...keys]).values()].map(({ header }) => header);
   return {
     format: 'json',
     columns: findColumns(headers),
