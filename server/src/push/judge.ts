@@ -20,19 +20,11 @@ import {
 } from '@stock-voice-alert/core/model';
 import { LRUCache } from 'lru-cache';
 import type { MarketState } from '../feed/marketState';
-import { Calm } from './calm';
+import { Sieve, type Holding } from './sieve';
 
 /** A device and the server that fire on one move do so within this of each other. */
 const SAME_FIRING = 10 * SECOND;
 const REPEAT_WINDOW = 5 * MINUTE;
-
-/** One user's alerts on one stock. */
-interface Holding {
-  userId: string;
-  alerts: Alert[];
-  tracks: Map<string, Track>;
-  calm?: Calm;
-}
 
 /** What one quote did to one user's alerts. */
 export interface Outcome {
@@ -51,7 +43,7 @@ export class Judge {
   readonly unsaved = new Set<string>();
 
   private readonly byUser = new Map<string, Map<StockKey, Holding>>();
-  private readonly byStock = new Map<StockKey, Set<Holding>>();
+  private readonly byStock = new Map<StockKey, Sieve>();
   private readonly levels = new Map<StockKey, { revision: number; levels: DayLevels }>();
   private readonly lastTold = new LRUCache<string, number>({ max: 100_000 });
 
@@ -75,7 +67,9 @@ export class Judge {
       if (track) holding.tracks.set(alert.id, track);
     }
     for (const [key, holding] of holdings) {
-      this.byStock.set(key, (this.byStock.get(key) ?? new Set<Holding>()).add(holding));
+      const sieve = this.byStock.get(key) ?? new Sieve();
+      this.byStock.set(key, sieve);
+      sieve.add(holding);
     }
     if (holdings.size > 0) this.byUser.set(userId, holdings);
     else this.byUser.delete(userId);
@@ -85,7 +79,9 @@ export class Judge {
   /** The stocks that have an active alert. */
   stocks(): StockKey[] {
     const isActive = ({ alerts }: Holding) => alerts.some(({ state }) => state === 'ACTIVE');
-    return [...this.byStock].filter(([, held]) => [...held].some(isActive)).map(([key]) => key);
+    return [...this.byStock]
+      .filter(([, { holdings }]) => holdings.some(isActive))
+      .map(([key]) => key);
   }
 
   tracksOf(userId: string): [string, Track][] {
@@ -94,14 +90,11 @@ export class Judge {
 
   /** Judges a new quote, and adds to `outcomes` for each user whose alerts it changed. */
   judge(key: StockKey, quote: Quote, now: number, outcomes: Outcome[]): void {
-    const holdings = this.byStock.get(key);
-    if (!holdings?.size) return;
-    const { feed } = this.market.clock;
+    const sieve = this.byStock.get(key);
+    if (!sieve?.holdings.length) return;
     const levels = this.levelsOf(key, quote, now);
-    const reading = { quote, now, feed, levels };
-    for (const holding of holdings) {
-      const calm = holding.calm?.levels === levels ? holding.calm : undefined;
-      if (calm?.covers(quote)) continue;
+    const reading = { quote, now, feed: this.market.clock.feed, levels };
+    sieve.sift(quote, now, levels, (holding) => {
       const { userId, alerts, tracks } = holding;
       const judgement = judgeStock(alerts, tracks, reading);
       const { changes, mustSave } = judgement;
@@ -111,8 +104,8 @@ export class Judge {
         outcomes.push({ userId, alerts, changes, findings });
       }
       if (mustSave) this.unsaved.add(userId);
-      if (mustSave || !calm) holding.calm = new Calm(holding.alerts, tracks, quote, now, levels);
-    }
+      return mustSave;
+    });
   }
 
   /** An alert that a device fired first must not fire here too, on the same move. */

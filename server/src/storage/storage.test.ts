@@ -40,7 +40,7 @@ async function serverProcess(dataDir, env = {}) {
   await expect.poll(async () => (await call('GET', '/health')).status, PATIENTLY).toBe(200);
   const signUp = async (username) =>
     (await (await call('POST', '/auth/register', { username, password: PASSWORD })).json()).token;
-  return { call, kill, signUp };
+  return { child, call, kill, signUp };
 }
 
 describe('the embedded database', () => {
@@ -123,21 +123,25 @@ describe.skipIf(!POSTGRES_BIN)('servers that share PostgreSQL', () => {
     ]);
   });
 
-  it('take over from one that is killed', async () => {
-    const ntfy = await ntfyMock();
-    const env = { DATABASE_URL: cluster.url, NTFY_URL: ntfy.url };
-    const first = await serverProcess(tempFolder(), env);
-    const token = await first.signUp('zhao');
-    const second = await accountServer({ env });
-    const zhao = clientOf(second, token);
-    await zhao.listen();
-    await zhao.write('/alerts', [alertOn('a')]);
-    second.trade('600000', { price: 10.01 });
-    await second.signIn('zhao');
-    expect(await zhao.read('/triggers')).toEqual([]);
+  it.each(['SIGKILL', 'SIGSTOP'])(
+    'take over from one that gets %s',
+    async (signal) => {
+      const ntfy = await ntfyMock();
+      const env = { DATABASE_URL: cluster.url, NTFY_URL: ntfy.url };
+      const first = await serverProcess(tempFolder(), env);
+      const token = await first.signUp(signal);
+      const second = await accountServer({ env });
+      const zhao = clientOf(second, token);
+      await zhao.listen();
+      await zhao.write('/alerts', [alertOn('a')]);
+      second.trade('600000', { price: 10.01 });
+      await second.signIn(signal);
+      expect(await zhao.read('/triggers')).toEqual([]);
 
-    await first.kill();
-    await tradeUntil([second], 10.01, ntfy, 1);
-    expect(await zhao.read('/triggers')).toHaveLength(1);
-  }, 120_000);
+      first.child.kill(signal);
+      await tradeUntil([second], 10.01, ntfy, 1);
+      expect(await zhao.read('/triggers')).toHaveLength(1);
+    },
+    120_000,
+  );
 });
