@@ -6,7 +6,7 @@ import { FeedFailure } from '../http/replies';
 import { type Download, download } from './download';
 import { itemId } from './itemId';
 import type { NewsStore } from './newsStore';
-import { type FeedEntry, parseEntries } from './syndication';
+import type { FeedEntry } from './syndication';
 
 const LONGEST_BACKOFF = 15 * MINUTE;
 /** A stamp further ahead than this is in the wrong zone, and says nothing of the entry's age. */
@@ -68,6 +68,8 @@ export class Subscription {
   private async poll(stop: AbortSignal): Promise<void> {
     const fetched = await this.fetch(stop);
     if (!fetched) return;
+    // The parser is slow to load, and most servers follow no feed.
+    const { parseEntries } = await import('./syndication');
     let entries: FeedEntry[];
     try {
       entries = parseEntries(fetched.document);

@@ -26,6 +26,9 @@ const schema = {
   response: { 200: z.array(servedQuoteSchema), '4xx': errorSchema },
 };
 
+/** Figures pack no smaller at a higher level, and packing is most of the cost of a reply. */
+const compress = { zlibOptions: { level: 1 } };
+
 export const quotesRoutes: Service = (app, { market, source }) => {
   const texts = quoteTexts(market);
   const room = new WaitingRoom<void>();
@@ -34,7 +37,7 @@ export const quotesRoutes: Service = (app, { market, source }) => {
   market.clock.onChange(() => room.releaseAll());
   app.addHook('preClose', async () => room.close());
 
-  app.get('/quotes', { schema }, async ({ query }, reply) => {
+  app.get('/quotes', { schema, compress }, async ({ query }, reply) => {
     const { codes, since, wait, full, changes } = query;
     source.asked?.(codes);
     // Looking the stocks up before the wait leaves less to do when everyone is woken at once.
