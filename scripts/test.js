@@ -2,7 +2,7 @@
 import { getChromiumIfMissing } from './chromium.js';
 import { installWhatIsMissing } from './install.js';
 import { succeeds } from './shell.js';
-import { buildWebIfOutdated } from './webBuild.js';
+import { buildWeb } from './builds.js';
 
 const OWN_DATA = {
   'core and server': ['vitest', 'run', '--project', 'unit'],
@@ -16,7 +16,7 @@ const REAL_DATA = {
 
 await installWhatIsMissing();
 await getChromiumIfMissing();
-buildWebIfOutdated();
+await buildWeb();
 
 const suites = Object.entries(process.argv.includes('--real') ? REAL_DATA : OWN_DATA);
 const failed = suites.filter(([, command]) => !succeeds('npx', command)).map(([name]) => name);

@@ -1,0 +1,78 @@
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { ROOT, run, TO_STDERR } from './shell.js';
+import { unlessDone } from './turns.js';
+
+export const SERVER_BUILD = join(ROOT, 'server/dist');
+const APP = join(ROOT, 'app');
+const CORE = '@stock-voice-alert/core';
+
+const filesIn = (folder, recursive = true) =>
+  readdirSync(join(ROOT, folder), { recursive, withFileTypes: true })
+    .filter((entry) => entry.isFile() && !/\.test(kit)?\./.test(entry.name))
+    .map((entry) => join(entry.parentPath, entry.name));
+
+/** Builds into `folder`, unless what is there was built from these very sources. */
+function buildIfOutdated(folder, sources, build) {
+  const hash = createHash('sha256');
+  for (const file of [join(ROOT, 'package-lock.json'), ...filesIn('core/src'), ...sources].sort()) {
+    hash.update(relative(ROOT, file)).update(readFileSync(file));
+  }
+  const fingerprint = hash.digest('hex');
+  const stamp = join(folder, '.sources');
+  return unlessDone(
+    () => existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint,
+    async () => {
+      await build();
+      writeFileSync(stamp, fingerprint);
+    },
+  );
+}
+
+export const buildWeb = () =>
+  buildIfOutdated(
+    join(APP, 'dist'),
+    [...filesIn('app', false), ...filesIn('app/src'), ...filesIn('app/assets')],
+    () => {
+      console.error('Building the web version of the app.');
+      run('npx', ['expo', 'export', '--platform', 'web'], { cwd: APP, stdio: TO_STDERR });
+    },
+  );
+
+const dependenciesOf = (folder) =>
+  JSON.parse(readFileSync(join(ROOT, folder, 'package.json'), 'utf8')).dependencies;
+
+/** An installed package has no workspaces, so the root must ask for all that the server needs. */
+function runtimeDependencies() {
+  const declared = dependenciesOf('.');
+  const lacking = Object.entries({ ...dependenciesOf('core'), ...dependenciesOf('server') }).filter(
+    ([name, version]) => name !== CORE && declared[name] !== version,
+  );
+  if (lacking.length === 0) return Object.keys(declared);
+  throw new Error(
+    `Add to the root's dependencies: ${lacking.map((pair) => pair.join('@')).join(' ')}`,
+  );
+}
+
+/** The bundle lies as deep as the sources do, so the paths in `paths.ts` hold for both. */
+export const buildServer = () =>
+  buildIfOutdated(SERVER_BUILD, filesIn('server/src'), async () => {
+    const { build } = await import('esbuild');
+    const common = {
+      absWorkingDir: ROOT,
+      outdir: SERVER_BUILD,
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      external: runtimeDependencies(),
+    };
+    await build({ ...common, entryPoints: { main: 'server/src/cli/main.ts' }, splitting: true });
+    await build({
+      ...common,
+      entryPoints: { 'speech/speechWorker': 'server/src/speech/worker.ts' },
+    });
+    const worker = 'storage/embedded.worker.js';
+    cpSync(join(ROOT, 'server/src', worker), join(SERVER_BUILD, worker));
+  });
