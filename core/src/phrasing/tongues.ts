@@ -14,7 +14,8 @@ let toTraditional: ((text: string) => string) | undefined;
 export function inScript(text: string, tongue: Tongue): string {
   if (tongue === 'zh-Hans' || tongue === 'en') return text;
   toTraditional ??= Converter({ from: 'cn', to: 'tw' });
-  return toTraditional(text);
+  // The dictionary gives the formal 臺, where the press and brokers write 台.
+  return toTraditional(text).replaceAll('臺', '台');
 }
 
 /** A phrase in each tongue. Taiwan's and Cantonese are given, in either script, where they differ. */
