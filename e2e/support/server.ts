@@ -45,9 +45,9 @@ export class Server {
   /** After `kill` it takes the same port and data, and its clock has gone on meanwhile. */
   async start(): Promise<this> {
     const port = this.url ? new URL(this.url).port : '0';
-    const command = ['server/src/cli/main.ts', 'serve', '--port', port, '--data', this.dataDir];
+    const command = ['scripts/cli.js', 'serve', '--port', port, '--data', this.dataDir];
     const { live, env } = this.options;
-    const imports = ['--import', 'tsx', ...(live ? ['--import', SHIFT_CLOCK] : [])];
+    const imports = live ? ['--import', SHIFT_CLOCK] : [];
     const child = spawn(process.execPath, [...imports, ...command, ...this.feedArgs()], {
       cwd: ROOT,
       env: {
