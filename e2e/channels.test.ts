@@ -64,7 +64,6 @@ test('check 8: a type that is off is neither spoken nor logged', async ({ serve,
     .toEqual([expect.stringContaining('浦发银行大笔买入')]);
 
   await page.reload();
-  await openChannel(page, '个股异动');
   await expect(toggle(page, '火箭发射')).not.toBeChecked();
   await expect(toggle(page, '快速反弹')).toBeChecked();
 });

@@ -43,7 +43,7 @@ test('an exported file brings the list to another device, nicknames included', a
   const watchlist = [PINGAN, { ...PUFA, nickname: '=小浦' }];
   await open(server, { watchlist });
   await page.getByRole('button', { name: /^Edit/ }).click();
-  await page.getByRole('button', { name: 'Import or export' }).click();
+  await page.getByRole('button', { name: 'Import and export' }).click();
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Save as a CSV file' }).click();
   const file = await (await download).path();

@@ -26,7 +26,7 @@ const shownKeys = (page: Page) =>
         .map((row) => row.getAttribute('data-testid')?.slice('stock-'.length)),
     );
 
-async function dragFinger(from: Locator, across: number, down: number) {
+async function dragFinger(from: Locator, across: number, down: number, holdMs = 0) {
   await from.hover();
   const box = await from.boundingBox();
   if (!box) throw new Error('Nothing to drag');
@@ -36,7 +36,7 @@ async function dragFinger(from: Locator, across: number, down: number) {
     const y = box.y + box.height / 2 + (down * step) / 12;
     const type = step === 0 ? 'touchStart' : 'touchMove';
     await device.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
-    await from.page().waitForTimeout(40);
+    await from.page().waitForTimeout(step === 0 ? 40 + holdMs : 40);
   }
   await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
@@ -130,6 +130,32 @@ test('stocks are reordered by dragging or by keys, and stay so', async ({ serve,
   await expect.poll(() => shownKeys(page)).toEqual(order);
 });
 
+test('a held row is dragged to a new place on the Watchlist itself', async ({ serve, open }) => {
+  const app = await open(await serve({ script }), { watchlist: THREE });
+  const { page } = app;
+  await dragFinger(page.getByTestId('stock-SH600000'), 0, 140, 1000);
+  await expect.poll(() => shownKeys(page)).toEqual(['SZ000001', 'SH600519', 'SH600000']);
+  await dragFinger(page.getByTestId('stock-SH600519'), 0, -60, 1000);
+  await expect.poll(() => shownKeys(page)).toEqual(['SH600519', 'SZ000001', 'SH600000']);
+  await expect.poll(async () => (await app.stored()).watchlist[0]?.code).toBe('600519');
+  await expect(page.getByRole('heading', { name: 'Watchlist' })).toBeVisible();
+});
+
+test('a row held at the foot of a full list travels down it', async ({ serve, open }) => {
+  const app = await open(await serve({ script }), { watchlist: HUNDRED });
+  const { page } = app;
+  await page.getByTestId('stock-SH603000').hover();
+  await page.mouse.down();
+  await expect(page.getByTestId('lifted-stock')).toContainText('股票0');
+  await page.mouse.move(180, 700, { steps: 5 });
+  await expect(page.getByTestId('stock-SH603030')).toBeAttached();
+  await page.mouse.up();
+  const place = async () =>
+    (await app.stored()).watchlist.findIndex(({ code }) => code === '603000');
+  await expect.poll(place).toBeGreaterThan(15);
+  await expect(page.getByRole('heading', { name: 'Watchlist' })).toBeVisible();
+});
+
 test('a full list scrolls by finger, and refuses a 101st stock', async ({ serve, open }) => {
   const app = await open(await serve({ script }), { watchlist: HUNDRED });
   const { page } = app;
@@ -139,6 +165,7 @@ test('a full list scrolls by finger, and refuses a 101st stock', async ({ serve,
 
   await button(page, 'Add stock').click();
   await expect(page.getByText('Remove one to add another.')).toBeVisible();
+  expect((await shownKeys(page)).length, 'rows drawn behind Search').toBeLessThan(50);
   await page.getByRole('searchbox').fill('600000');
   await button(page, 'Add 浦发银行').click();
   await expect(page.getByRole('status')).toContainText('Your watchlist is full at 100 stocks');

@@ -16,6 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
   IconButton,
+  OverSheets,
   TOP_BAR_HEIGHT,
   useAnnouncement,
   type Action,
@@ -104,14 +105,23 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     (id: number) => setToasts((shown) => shown.filter((toast) => toast.id !== id)),
     [],
   );
+  const [sheets, setSheets] = useState<string[]>([]);
+  const opened = useCallback((id: string) => {
+    setSheets((open) => [...open, id]);
+    return () => setSheets((open) => open.filter((other) => other !== id));
+  }, []);
+  const uppermost = sheets.at(-1);
+  const content = (
+    <View role="status" aria-live="polite" style={[styles.overlay, { top }]}>
+      {toasts.map((toast) => (
+        <ToastCard key={toast.id} toast={toast} dismiss={dismiss} />
+      ))}
+    </View>
+  );
   return (
     <ShowToast value={show}>
-      {children}
-      <View role="status" aria-live="polite" style={[styles.overlay, { top }]}>
-        {toasts.map((toast) => (
-          <ToastCard key={toast.id} toast={toast} dismiss={dismiss} />
-        ))}
-      </View>
+      <OverSheets value={{ content, uppermost, opened }}>{children}</OverSheets>
+      {!uppermost && content}
     </ShowToast>
   );
 }

@@ -1,7 +1,7 @@
 import { afterEach, expect, it } from '@jest/globals';
 import { showLanguage, stringsOf } from '.';
 import { STRINGS } from './strings';
-import type { Strings } from './wording';
+import { wordedIn, type Strings } from './wording';
 
 afterEach(() => showLanguage('en'));
 
@@ -21,6 +21,13 @@ it("writes Traditional Chinese with Taiwan's words, at once", () => {
   expect(stringsOf('watchlist')('broadcastSettings')).toBe('播報設定');
   expect(stringsOf('search')('field')).toBe('搜尋股票');
   expect(stringsOf('player')('noServer')).toBe('還沒有設定伺服器');
+});
+
+it('counts stocks in 檔 and alerts in 則, in Traditional Chinese', () => {
+  const mainland = Object.values<Strings>(STRINGS)
+    .flatMap((strings) => Object.values(strings).map((wording) => wordedIn('zh-Hant', wording)))
+    .filter((text) => /隻|只股|只$|條(?!件)|[“”]/.test(text));
+  expect(mainland).toEqual([]);
 });
 
 it('counts in English', () => {

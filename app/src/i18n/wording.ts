@@ -15,6 +15,41 @@ export type Strings = Record<string, Wording>;
 /** Where Taiwan uses another word, not only other characters. */
 const TAIWAN_WORDS: Record<string, string> = {
   设置: '設定',
+  应用: 'App',
+  地址栏: '網址列',
+  地址: '位址',
+  图标: '圖示',
+  链接: '連結',
+  软件: '軟體',
+  表格: '試算表',
+  创建: '建立',
+  配置: '設定',
+  运行: '執行',
+  响应: '回應',
+  存储: '儲存',
+  丢失: '遺失',
+  联网: '連上網路',
+  当前: '目前',
+  识别: '辨識',
+  屏蔽: '封鎖',
+  消息: '訊息',
+  正文: '內文',
+  热点: '熱門',
+  列表: '清單',
+  记录: '紀錄',
+  示例: '範例',
+  自带: '內建',
+  锁屏: '鎖定螢幕',
+  免打扰: '勿擾',
+  拖动: '拖曳',
+  手柄: '把手',
+  止损: '停損',
+  标签页: '分頁',
+  行业板块: '產業類股',
+  身份: '身分',
+  跟随系统: '依系統設定',
+  '“': '「',
+  '”': '」',
   退出登录: '登出',
   登录: '登入',
   服务器: '伺服器',
@@ -45,20 +80,20 @@ const TAIWAN_WORDS: Record<string, string> = {
   后台: '背景',
   实时: '即時',
   字符: '字元',
-  访客: '訪客',
   游客: '訪客',
-  粤语: '粵語',
 };
 const TAIWAN_PATTERN = new RegExp(Object.keys(TAIWAN_WORDS).join('|'), 'g');
+
+/** Taiwan counts stocks in 檔, and alerts and news in 則. */
+const inTaiwanWords = (text: string) =>
+  text
+    .replace(TAIWAN_PATTERN, (word) => TAIWAN_WORDS[word] ?? word)
+    .replace(/([a-z])App/g, '$1 App')
+    .replace(/((?:}}|[一这哪每多]) ?)只(?!播报|读)/g, '$1檔')
+    .replace(/((?:}}|[一这几]) ?)条(?!件)/g, '$1則');
 
 export function wordedIn(language: Language, { zh, en, tw }: Wording): string {
   if (language === 'en') return en;
   if (language === 'zh-Hans') return zh;
-  return (
-    tw ??
-    inScript(
-      zh.replace(TAIWAN_PATTERN, (word) => TAIWAN_WORDS[word] ?? word),
-      language,
-    )
-  );
+  return tw ?? inScript(inTaiwanWords(zh), language);
 }

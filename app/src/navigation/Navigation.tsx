@@ -1,9 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { NoticeToasts } from '../components/player/NoticeToasts';
 import { useStrings } from '../i18n';
+import { useAppSelector } from '../store/hooks';
 import { useColors, useIsDark } from '../theme';
+import { addressesFor } from './addresses';
 import { RootStack } from './RootStack';
 
 export function Navigation() {
@@ -18,9 +21,11 @@ export function Navigation() {
     }),
     [dark, page, card, text, border, brand],
   );
+  const pastWelcome = useAppSelector((state) => state.preferences.pastWelcome);
   return (
     <NavigationContainer
       theme={theme}
+      linking={Platform.OS === 'web' ? addressesFor(pastWelcome) : undefined}
       documentTitle={{ formatter: () => t('appName') }}
       onReady={hideSplash}
     >

@@ -3,6 +3,7 @@ import { use, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useStrings } from '../../i18n';
+import { TARGET } from '../../theme';
 import { CardSlice, Inline, Row, RowGroup, Stack } from '../design';
 import { IconButton } from './Button';
 import { ScreenScroll } from './Screen';
@@ -18,7 +19,7 @@ interface ReorderListProps<T> {
   onReorder: (items: T[]) => void;
 }
 
-const FIRST_ROWS = 20;
+const FIRST_ROWS = 12;
 
 function Handle({ onPress, ...place }: Place & { onPress: () => void }) {
   const t = useStrings('common');
@@ -63,8 +64,8 @@ export function ReorderList<T>({
   const scroller = use(ScreenScroll);
   const [pressed, setPressed] = useState<T>();
   const dragged = useRef(false);
-  // Dragging needs every row mounted. Those below the first screen follow without holding it up.
-  const whole = useDeferredValue(true, items.length <= FIRST_ROWS);
+  // Dragging needs every row mounted, which is slow. Plain rows hold the place until it is ready.
+  const draggable = useDeferredValue(true, items.length <= FIRST_ROWS);
 
   const placeOf = (item: T): Place => {
     const index = items.findIndex((other) => keyOf(other) === keyOf(item));
@@ -79,10 +80,21 @@ export function ReorderList<T>({
     if (!dragged.current && items.length > 1) setPressed(item);
   };
 
+  const row = (item: T, index: number, handle?: ReactNode) => (
+    <CardSlice key={keyOf(item)} first={index === 0} last={index === items.length - 1}>
+      <Inline style={{ gap: 0, paddingRight: 4 }}>
+        <Stack grow>{renderItem(item, index)}</Stack>
+        <View style={{ width: TARGET }}>{handle}</View>
+      </Inline>
+    </CardSlice>
+  );
+
+  if (!draggable)
+    return <View>{items.slice(0, FIRST_ROWS).map((item, index) => row(item, index))}</View>;
   return (
     <View>
       <Sortable.Grid
-        data={whole ? (items as T[]) : items.slice(0, FIRST_ROWS)}
+        data={items as T[]}
         keyExtractor={keyOf}
         customHandle
         overDrag="vertical"
@@ -101,14 +113,9 @@ export function ReorderList<T>({
             ? press(items[fromIndex])
             : onReorder(movedTo(items, fromIndex, toIndex))
         }
-        renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === items.length - 1}>
-            <Inline style={{ gap: 0, paddingRight: 4 }}>
-              <Stack grow>{renderItem(item, index)}</Stack>
-              <Handle {...placeOf(item)} onPress={() => press(item)} />
-            </Inline>
-          </CardSlice>
-        )}
+        renderItem={({ item, index }) =>
+          row(item, index, <Handle {...placeOf(item)} onPress={() => press(item)} />)
+        }
       />
       {pressed !== undefined && (
         <MoveSheet {...placeOf(pressed)} onClose={() => setPressed(undefined)} />

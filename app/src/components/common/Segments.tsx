@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { HAIRLINE, makeStyles, radius, shadow, space, TARGET } from '../../theme';
+import { HAIRLINE, makeStyles, radius, shadow, space, TARGET, useLargeText } from '../../theme';
 import { Tap, Text } from '../design';
 import type { ChoiceProps } from './choice';
 
@@ -12,8 +12,14 @@ export function Segments<T extends string | number>({
   as = 'tabs',
 }: ChoiceProps<T> & { as?: 'tabs' | 'radios' }) {
   const styles = useStyles();
+  // Large labels go on to a second line whole, where they would break in the middle of a word.
+  const flexWrap = useLargeText() ? 'wrap' : 'nowrap';
   return (
-    <View role={as === 'tabs' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <View
+      role={as === 'tabs' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, { flexWrap }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { createContext, use, useEffect, useId, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../i18n';
@@ -16,6 +16,21 @@ interface SheetProps {
 }
 
 const PULL_TO_CLOSE = 32;
+
+/** A sheet is a window of its own, so what must stay on top is drawn in the uppermost one. */
+export const OverSheets = createContext<{
+  content?: ReactNode;
+  uppermost?: string;
+  /** Gives the way to say that it has closed. */
+  opened?: (id: string) => () => void;
+}>({});
+
+function OnTop() {
+  const id = useId();
+  const { content, uppermost, opened } = use(OverSheets);
+  useEffect(() => opened?.(id), [opened, id]);
+  return uppermost === id ? content : null;
+}
 
 /** Rises from the bottom, scrolls when it is long, and stays above the keyboard. */
 export function Sheet({ visible, title, onClose, children }: SheetProps) {
@@ -60,6 +75,8 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
             </Inline>
           </View>
           <ScrollView
+            // Lets a keyboard scroll a sheet that holds only text.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
           >
@@ -67,6 +84,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
+      <OnTop />
     </Modal>
   );
 }

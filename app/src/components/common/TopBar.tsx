@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   bar: { ...COLUMN, flexDirection: 'row', alignItems: 'center', minHeight: TOP_BAR_HEIGHT },
   side: { flexGrow: 1, flexBasis: 0, minWidth: TARGET, flexDirection: 'row' },
   end: { justifyContent: 'flex-end' },
-  middle: { flexShrink: 1, maxWidth: '60%' },
+  middle: { flexShrink: 1, maxWidth: '66%', paddingVertical: space.xs },
 });

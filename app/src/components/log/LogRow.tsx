@@ -17,10 +17,11 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useSaying, useTongue } from '../../features/listening/useSaying';
-import { useLabel, useStrings } from '../../i18n';
+import { useLabel, useScript, useStrings } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { IconButton } from '../common';
 import { Badge, Figure, Icon, Inline, Text } from '../design';
+import { tickerOf } from '../market/figures';
 
 function kindOf({ channel, type }: LogEntry): Label | undefined {
   if (channel) return eventLabel(channel, type) ?? CHANNEL_LABELS[channel];
@@ -33,10 +34,11 @@ const voiceAbleToRead = (text: string, tongue: Tongue) =>
   tongue === 'en' && !/[a-z]{3}/.test(text) ? 'mandarin' : undefined;
 
 export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }) {
-  const { text, spoken, reason, channel, code } = entry;
+  const { text, spoken, reason, channel, code, market } = entry;
   const styles = useStyles();
   const t = useStrings('log');
   const label = useLabel();
+  const script = useScript();
   const tongue = useTongue();
   const instant = Date.parse(entry.time);
   const kind = kindOf(entry);
@@ -57,11 +59,11 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }) {
           />
           {!!code && (
             <Text variant="caption" tone="quiet">
-              {code}
+              {market ? tickerOf({ code, market }) : code}
             </Text>
           )}
         </Inline>
-        <Text>{text}</Text>
+        <Text>{script(text)}</Text>
         {!spoken && (
           <Inline gap="xs">
             <Icon

@@ -4,7 +4,7 @@ import { useScript, useStrings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { space } from '../../theme';
 import { Figure, Metric, MetricGrid, Row, Stack, toneOfMove } from '../design';
-import { percentText, priceText } from '../market/figures';
+import { percentText, priceText, tickerOf } from '../market/figures';
 
 function Outcome({ label, pick, price }: { label: string; pick: LatePick; price: number }) {
   const changePct = changeOf({ price, prevClose: pick.pickPrice })?.changePct;
@@ -28,7 +28,7 @@ export function FollowUpRow({ pick }: { pick: LatePick }) {
     <Row
       testID={`follow-up-${key}`}
       title={name}
-      hint={nextOpen ? pick.code : `${pick.code} · ${t('notTraded')}`}
+      hint={nextOpen ? tickerOf(pick) : `${tickerOf(pick)} · ${t('notTraded')}`}
       chevron={false}
       onPress={() => navigation.navigate('StockDetail', { key })}
     >

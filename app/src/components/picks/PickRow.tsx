@@ -1,6 +1,6 @@
 import { beijingMinute } from '@stock-voice-alert/core/calendar';
 import { keyOf } from '@stock-voice-alert/core/market';
-import { MAX_WATCH_ITEMS, type LatePick } from '@stock-voice-alert/core/model';
+import type { LatePick } from '@stock-voice-alert/core/model';
 import { pickTagLabel } from '@stock-voice-alert/core/picks';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -13,7 +13,8 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { space } from '../../theme';
 import { IconButton } from '../common';
 import { Badge, Figure, Inline, Row, Stack, Text } from '../design';
-import { priceText } from '../market/figures';
+import { priceText, tickerOf } from '../market/figures';
+import { useWatchlistEdits } from '../watchlist/useWatchlistEdits';
 
 export function PickRow({ pick }: { pick: LatePick }) {
   const t = useStrings('picks');
@@ -24,21 +25,18 @@ export function PickRow({ pick }: { pick: LatePick }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const toast = useToast();
+  const { sayFull } = useWatchlistEdits();
 
   function add() {
-    const full = dispatch(addStock(pick)) === 'full';
-    toast(
-      full
-        ? { message: t('full', { most: MAX_WATCH_ITEMS }), tone: 'caution' }
-        : { message: t('watched', { name }) },
-    );
+    if (dispatch(addStock(pick)) === 'full') sayFull();
+    else toast({ message: t('watched', { name }) });
   }
 
   return (
     <Stack testID={`pick-${key}`}>
       <Row
         title={name}
-        hint={pick.code}
+        hint={tickerOf(pick)}
         onPress={() => navigation.navigate('StockDetail', { key })}
         trailing={
           <Stack style={styles.figures}>

@@ -3,7 +3,7 @@ import { joinClauses } from '@stock-voice-alert/core/phrasing';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useSaying, useTongue } from '../../features/listening/useSaying';
-import { useStrings } from '../../i18n';
+import { useScript, useStrings } from '../../i18n';
 import { IconButton } from '../common';
 import { Inline, Stack, Text } from '../design';
 
@@ -18,6 +18,7 @@ interface SampleProps {
 /** Words as they will be spoken, with a button to hear them. */
 export function Sample({ title, texts, options, lines }: SampleProps) {
   const t = useStrings('settings');
+  const script = useScript();
   const tongue = useTongue();
   const { sounding, toggle } = useSaying('sample', texts, options);
   return (
@@ -27,7 +28,7 @@ export function Sample({ title, texts, options, lines }: SampleProps) {
           {title}
         </Text>
         <Text testID="sample" tone={sounding ? 'brand' : 'text'} numberOfLines={lines}>
-          {sounding ?? joinClauses(texts, tongue)}
+          {script(sounding ?? joinClauses(texts, tongue))}
         </Text>
       </Stack>
       <IconButton

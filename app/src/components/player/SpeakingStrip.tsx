@@ -5,7 +5,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { View } from 'react-native';
 import { useListener, useListenerView } from '../../features/listening/hooks';
-import { useStrings } from '../../i18n';
+import { useScript, useStrings } from '../../i18n';
 import { HAIRLINE, makeStyles, radius, shadow, space } from '../../theme';
 import { IconButton } from '../common';
 import { Icon, Inline, Stack, Text } from '../design';
@@ -15,6 +15,7 @@ import { usePlayerStatus } from './usePlayerStatus';
 export function SpeakingStrip({ flat }: { flat?: boolean }) {
   const styles = useStyles();
   const t = useStrings('player');
+  const script = useScript();
   const listener = useListener();
   const status = usePlayerStatus();
   const sentence = useListenerView((view) => view.sentence?.text);
@@ -36,7 +37,7 @@ export function SpeakingStrip({ flat }: { flat?: boolean }) {
         />
         <Stack grow>
           <Text variant="label" numberOfLines={sentence ? 3 : 2} maxFontSizeMultiplier={1.4}>
-            {sentence ?? status?.title}
+            {sentence ? script(sentence) : status?.title}
           </Text>
           {!sentence && !!status?.hint && (
             <Text variant="caption" tone="quiet" numberOfLines={2} maxFontSizeMultiplier={1.4}>

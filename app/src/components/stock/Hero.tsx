@@ -11,34 +11,40 @@ export function Hero({ stockKey }: { stockKey: StockKey }) {
   const { quote, price, change, changePct, tone, notes } = useQuoteLook(stockKey);
   return (
     <Stack gap="sm" style={{ paddingHorizontal: 4 }}>
-      {quote ? (
-        <Inline accessible wrap style={{ alignItems: 'baseline', columnGap: 12, rowGap: 0 }}>
-          <Figure variant="display" tone={tone}>
-            {priceText(quote, price)}
-          </Figure>
-          {changePct !== undefined && (
-            <Inline>
-              <Figure variant="heading" tone={tone}>
-                {signed(change, priceDecimals(quote))}
-              </Figure>
-              <Figure variant="heading" tone={tone}>
-                {percentText(changePct)}
-              </Figure>
-            </Inline>
-          )}
-        </Inline>
-      ) : (
-        <Text variant="title" tone="quiet">
-          {t('noQuote')}
-        </Text>
-      )}
-      {notes.length > 0 && (
-        <Inline wrap gap="xs">
-          {notes.map((note) => (
-            <Badge key={note.label} {...note} />
-          ))}
-        </Inline>
-      )}
+      <Inline spread wrap style={{ rowGap: 4 }}>
+        {quote ? (
+          <Inline
+            accessible
+            wrap
+            style={{ flexShrink: 1, alignItems: 'baseline', columnGap: 12, rowGap: 0 }}
+          >
+            <Figure variant="display" tone={tone}>
+              {priceText(quote, price)}
+            </Figure>
+            {changePct !== undefined && (
+              <Inline>
+                <Figure variant="heading" tone={tone}>
+                  {signed(change, priceDecimals(quote))}
+                </Figure>
+                <Figure variant="heading" tone={tone}>
+                  {percentText(changePct)}
+                </Figure>
+              </Inline>
+            )}
+          </Inline>
+        ) : (
+          <Text variant="title" tone="quiet">
+            {t('noQuote')}
+          </Text>
+        )}
+        {notes.length > 0 && (
+          <Inline wrap gap="xs" style={{ flexShrink: 1 }}>
+            {notes.map((note) => (
+              <Badge key={note.label} {...note} />
+            ))}
+          </Inline>
+        )}
+      </Inline>
       <MarketStatus keys={[stockKey]} />
     </Stack>
   );

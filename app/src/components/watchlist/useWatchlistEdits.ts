@@ -1,9 +1,16 @@
+import { keyOf } from '@stock-voice-alert/core/market';
 import { MAX_WATCH_ITEMS, type StockKey } from '@stock-voice-alert/core/model';
 import { useMemo } from 'react';
 import { useToast } from '../../context';
-import { removeStock, restoreStock } from '../../features/watchlist/watchlistSlice';
+import {
+  removeStock,
+  reorderWatchlist,
+  restoreStock,
+  selectWatchlist,
+} from '../../features/watchlist/watchlistSlice';
 import { useScript, useStrings } from '../../i18n';
 import { useAppDispatch } from '../../store/hooks';
+import { movedTo } from '../common';
 
 /** Changes to the watchlist that tell the user what happened. */
 export function useWatchlistEdits() {
@@ -25,6 +32,10 @@ export function useWatchlistEdits() {
         action: { label: common('undo'), onPress: undo },
       });
     }
-    return { removeWithUndo, sayFull };
+    const move = (from: number, to: number) =>
+      dispatch((_, getState) => {
+        dispatch(reorderWatchlist(movedTo(selectWatchlist(getState()).map(keyOf), from, to)));
+      });
+    return { move, removeWithUndo, sayFull };
   }, [t, common, script, toast, dispatch]);
 }

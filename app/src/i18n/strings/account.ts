@@ -36,7 +36,7 @@ export const account = {
     zh: '至少{{min}}个字符。密码无法找回，请妥善保管。',
     en: 'At least {{min}} characters. It cannot be reset, so keep it safe.',
   },
-  strangerTitle: { zh: '清除{{name}}的数据？', en: "Remove {{name}}'s data?" },
+  strangerTitle: { zh: '清除{{name}}的数据？', en: 'Remove {{name}}’s data?' },
   strangerMessage: {
     zh: '本机上的自选股和预警属于{{name}}，不会并入你的账号。继续登录会将它们从本机清除。',
     en: 'The watchlist and alerts on this device belong to {{name}} and will not join your account. Signing in removes them from this device.',
@@ -61,7 +61,7 @@ export const account = {
 
   guest: { zh: '游客', en: 'Guest' },
   guestHint: {
-    zh: '数据只保存在本机。登录后可多设备同步。',
+    zh: '数据只存在本机，登录后可同步。',
     en: 'Your data is on this device only. Sign in to sync it.',
   },
   synced: { zh: '已同步', en: 'Synced' },
@@ -91,7 +91,7 @@ export const account = {
     en: 'While you listen in the background, alerts also show as notifications.',
   },
   undetermined: {
-    zh: '点按以允许。语音播报不受影响。',
+    zh: '点按以允许。不开启也能听到语音播报。',
     en: 'Tap to allow them. Speech works either way.',
   },
   denied: {
@@ -108,8 +108,8 @@ export const account = {
   },
   closedApp: { zh: '应用关闭时推送', en: 'Pushes when the app is closed' },
   pushNeedsAccount: {
-    zh: '需要登录。游客的预警只在应用运行时触发。',
-    en: "Sign in first. A guest's alerts trigger only while the app runs.",
+    zh: '需要登录。未登录时，预警只在应用运行时触发。',
+    en: 'Sign in first. A guest’s alerts trigger only while the app runs.',
   },
   pushUnknown: { zh: '连上服务器后显示。', en: 'Shown once the server is reached.' },
   pushLocal: {
@@ -122,7 +122,7 @@ export const account = {
   },
   pushIphone: {
     zh: '不经苹果的推送服务无法唤醒已关闭的iPhone应用，请保持播报开启。',
-    en: "A closed iPhone app cannot be reached without Apple's push service, so keep Play on.",
+    en: 'A closed iPhone app cannot be reached without Apple’s push service, so keep Play on.',
   },
   subscribe: { zh: '在ntfy中订阅', en: 'Subscribe in ntfy' },
   copyLink: { zh: '复制订阅链接', en: 'Copy the link' },
@@ -162,7 +162,7 @@ export const account = {
     en: 'Your watchlist, alerts and settings stay in your account. They and the log leave this device, which gets no more alerts.',
   },
   signOutUnsent: {
-    zh: '有修改还没有同步到账号，现在退出会丢失这些修改。',
+    zh: '有修改还没有同步到账号，现在退出登录会丢失这些修改。',
     en: 'Some changes have not reached your account. Signing out now loses them.',
   },
   deleteAccount: { zh: '删除账号', en: 'Delete account' },

@@ -2,17 +2,12 @@ import type { Strings } from '../wording';
 
 export const alerts = {
   title: { zh: '预警', en: 'Alerts' },
-  count: {
-    zh: '{{count}} / {{most}} 条',
-    tw: '{{count}} / {{most}} 則',
-    en: '{{count}} of {{most}}',
-  },
+  count: { zh: '{{count}} / {{most}} 条', en: '{{count}} of {{most}}' },
   add: { zh: '添加预警', en: 'Add alert' },
-  whichStock: { zh: '为哪只股票添加？', tw: '為哪檔股票新增？', en: 'For which stock?' },
+  whichStock: { zh: '为哪只股票添加？', en: 'For which stock?' },
   empty: { zh: '还没有预警', en: 'No alerts yet' },
   emptyHint: {
     zh: '设一个止损价或目标价，到了就会读给你听。',
-    tw: '設一個停損價或目標價，到了就會唸給你聽。',
     en: 'Set a stop-loss or a target, and hear it the moment the price gets there.',
   },
   needsStock: {
@@ -28,16 +23,8 @@ export const alerts = {
   waiting: { zh: '等待中', en: 'Waiting' },
   noneInState: { zh: '没有这种状态的预警', en: 'No alerts in this state' },
   showAll: { zh: '查看全部', en: 'Show all' },
-  full: {
-    zh: '预警已满{{most}}条',
-    tw: '預警已滿{{most}}則',
-    en: 'You have reached {{most}} alerts',
-  },
-  fullHint: {
-    zh: '删除一条后才能再添加。',
-    tw: '刪除一則後才能再新增。',
-    en: 'Delete one to add another.',
-  },
+  full: { zh: '预警已满{{most}}条', en: 'You have reached {{most}} alerts' },
+  fullHint: { zh: '删除一条后才能再添加。', en: 'Delete one to add another.' },
   manage: { zh: '管理', en: 'Manage' },
 
   lastTriggered: { zh: '上次触发 {{time}}', en: 'Last triggered {{time}}' },
@@ -61,11 +48,7 @@ export const alerts = {
     zh: '这条预警设在回放行情上，当前行情不会触发它。',
     en: 'Set on replayed prices, so these prices never trigger it.',
   },
-  noQuote: {
-    zh: '还没有这只股票的行情。',
-    tw: '還沒有這檔股票的行情。',
-    en: 'There is no quote for this stock yet.',
-  },
+  noQuote: { zh: '还没有这只股票的行情。', en: 'There is no quote for this stock yet.' },
   noTrades: { zh: '今天还没有成交。', en: 'The stock has not traded today.' },
   unknownField: {
     zh: '行情里没有这项数据，有了才会触发。',
@@ -109,7 +92,7 @@ export const alerts = {
   scale8: { zh: '亿元', en: '亿 100m' },
   means: { zh: '即{{sum}}', en: 'That is {{sum}}' },
   range: { zh: '{{min}} 到 {{max}}', en: '{{min}} to {{max}}' },
-  quickLevels: { zh: '快捷设置', en: 'Quick levels' },
+  quickLevels: { zh: '常用数值', en: 'Quick levels' },
   limitUp: { zh: '涨停价', en: 'Limit up' },
   limitDown: { zh: '跌停价', en: 'Limit down' },
   repeat: { zh: '提醒次数', en: 'Repeat' },
@@ -147,7 +130,7 @@ export const alerts = {
     zh: '现在休市，开盘后按当天的行情判断',
     en: 'The market is closed. It is judged on the next session’s figures.',
   },
-  twin: { zh: '已有一条相同的预警', tw: '已有一則相同的預警', en: 'You already have this alert' },
+  twin: { zh: '已有一条相同的预警', en: 'You already have this alert' },
   saveAnyway: { zh: '仍要保存', en: 'Save anyway' },
   saveAndArm: { zh: '保存并启用', en: 'Save and switch on' },
   saved: { zh: '预警已保存', en: 'Alert saved' },

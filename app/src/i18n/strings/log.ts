@@ -18,11 +18,7 @@ export const log = {
   setAlert: { zh: '设置预警', en: 'Set an alert' },
   noneHere: { zh: '这个频道还没有记录', en: 'Nothing on this channel yet' },
   showAll: { zh: '查看全部', en: 'Show all' },
-  capped: {
-    zh: '最多保留{{most}}条',
-    tw: '最多保留{{most}}則',
-    en: 'At most {{most}} entries are kept',
-  },
+  capped: { zh: '最多保留{{most}}条', en: 'At most {{most}} entries are kept' },
   clear: { zh: '清空记录', en: 'Clear the log' },
   clearAsk: { zh: '清空全部记录？', en: 'Clear the whole log?' },
   clearHint: {
@@ -38,7 +34,7 @@ export const log = {
   outsideAuction: { zh: '不在竞价时段', en: 'outside the call auction' },
   expired: { zh: '轮到时已过时', en: 'too old by its turn' },
   queueFull: { zh: '排队的太多', en: 'too many were waiting' },
-  interrupted: { zh: '被来电或耳机断开打断', en: 'a call or unplugging' },
+  interrupted: { zh: '来电或耳机断开', en: 'a call or unplugging' },
   skipped: { zh: '已被跳过', en: 'you skipped it' },
   removed: { zh: '已被关闭或删除', en: 'switched off or deleted' },
   voiceFailed: { zh: '语音无法发声', en: 'no voice could speak' },

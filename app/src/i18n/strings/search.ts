@@ -11,11 +11,7 @@ export const search = {
     zh: '例如 600000、浦发银行、pufa，或首字母 pfyh',
     en: 'For example 600000, 浦发银行, pufa, or the initials pfyh',
   },
-  nothing: {
-    zh: '没有找到“{{query}}”',
-    tw: '找不到「{{query}}」',
-    en: 'Nothing matches “{{query}}”',
-  },
+  nothing: { zh: '没有找到“{{query}}”', en: 'Nothing matches “{{query}}”' },
   nothingHint: {
     zh: '试试六位代码，或名称的一部分。',
     en: 'Try the six-digit code, or part of the name.',

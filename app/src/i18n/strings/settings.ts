@@ -9,7 +9,7 @@ export const settings = {
 
   voice: { zh: '语音', en: 'Voice' },
   mandarin: { zh: '普通话', en: 'Mandarin' },
-  taiwanese: { zh: '台湾国语', tw: '台灣國語', en: 'Taiwanese Mandarin' },
+  taiwanese: { zh: '台湾国语', en: 'Taiwanese Mandarin' },
   cantonese: { zh: '粤语', en: 'Cantonese' },
   device: { zh: '设备语音', en: 'Device voice' },
   neural: {
@@ -17,7 +17,7 @@ export const settings = {
     en: 'Online. A neural voice, close to a person’s.',
   },
   recordings: {
-    zh: '在线，由真人录制的单字拼接，语调较生硬。',
+    zh: '在线，由真人录制的音节拼接，语调较生硬。',
     en: 'Online. Pieced together from recorded syllables, so a little stiff.',
   },
   espeak: {
@@ -44,14 +44,12 @@ export const settings = {
   minutesAndSeconds: { zh: '{{minutes}}分{{seconds}}秒', en: '{{minutes}} min {{seconds}} s' },
   round: {
     zh: '{{count}}只股票，一轮约{{length}}',
-    tw: '{{count}}檔股票，一輪約{{length}}',
     en: 'A round of {{count}} stocks takes about {{length}}',
     enOne: 'A round of 1 stock takes about {{length}}',
   },
   overruns: { zh: '一轮比播报间隔还长', en: 'A round outlasts the interval' },
   overrunsHint: {
     zh: '每只股票实际约{{length}}才播一次。',
-    tw: '每檔股票實際約{{length}}才播一次。',
     en: 'Each stock will be heard only every {{length}}.',
   },
   overrunsShort: {
@@ -61,7 +59,7 @@ export const settings = {
   fixInterval: { zh: '间隔改为{{length}}', en: 'Every {{length}}' },
   fixSpeed: { zh: '语速改为{{speed}}', en: 'Speed {{speed}}' },
   fixBrief: { zh: '开启简洁播报', en: 'Turn Brief on' },
-  fixItems: { zh: '只读价格', en: 'Read the price only' },
+  fixItems: { zh: '只报价格', en: 'Read the price only' },
   fixes: { zh: '一键调整', en: 'Ways to make it fit' },
   changed: { zh: '已调整：{{change}}', en: 'Changed: {{change}}' },
   brief: { zh: '简洁播报', en: 'Brief' },
@@ -77,7 +75,6 @@ export const settings = {
   chosen: { zh: '已选 {{count}} / {{most}}', en: '{{count}} of {{most}}' },
   itemsNote: {
     zh: '从上到下播报，拖动或点按手柄调整顺序。',
-    tw: '由上到下播報，拖曳或點按把手調整順序。',
     en: 'Read in this order. Drag or tap a handle to move.',
   },
   keepOne: { zh: '至少要保留一项', en: 'Keep at least one item' },
@@ -96,7 +93,7 @@ export const settings = {
   volume: { zh: '今天成交的手数，1手100股', en: 'Lots of 100 shares traded today' },
   amount: { zh: '今天成交的总金额', en: 'The value traded today' },
   turnoverRate: { zh: '成交量占流通股的比例', en: 'Volume as a share of the float' },
-  volumeRatio: { zh: '成交节奏是前5日的几倍', en: 'Today’s pace over the last 5 days’' },
+  volumeRatio: { zh: '成交节奏是前5日的几倍', en: 'Today’s pace against the last 5 days' },
   orderRatio: { zh: '五档买盘比卖盘多多少', en: 'Waiting bids against waiting asks' },
   outerVol: { zh: '主动买入的成交量', en: 'Bought at the sellers’ price' },
   innerVol: { zh: '主动卖出的成交量', en: 'Sold at the buyers’ price' },
@@ -107,7 +104,11 @@ export const settings = {
   sNet: { zh: '通常指4万元以下的单子', en: 'Usually under 40,000 yuan' },
 
   quiet: { zh: '免打扰时段', en: 'Quiet hours' },
-  quietHint: { zh: '不出声，预警和异动只记录', en: 'Nothing is spoken. Alerts are still logged.' },
+  quietHint: {
+    zh: '不出声，预警和异动只记录',
+    tw: '不出聲，預警和異動只記錄',
+    en: 'Nothing is spoken. Alerts are still logged.',
+  },
   quietFrom: { zh: '开始', en: 'From' },
   quietUntil: { zh: '结束', en: 'Until' },
   nextDay: { zh: '次日', en: 'The next day' },
@@ -159,13 +160,10 @@ export const settings = {
     en: 'No answer within 10 seconds. Check your network.',
   },
   badReply: {
-    zh: '返回的内容不对。请检查服务器地址，或先登录 Wi-Fi。',
+    zh: '响应的内容不对。请检查服务器地址，或先登录Wi-Fi。',
     en: 'The reply made no sense. Check the address, or sign in to the Wi-Fi.',
   },
-  refused: {
-    zh: '服务器返回了错误 {{status}}。',
-    en: 'The server answered with error {{status}}.',
-  },
+  refused: { zh: '服务器响应了错误{{status}}。', en: 'The server answered with error {{status}}.' },
   onlineVoice: { zh: '在线语音', en: 'Online voice' },
   onlineWell: { zh: '{{voice}}可用，用时{{ms}}毫秒。', en: '{{voice}} arrived in {{ms}} ms.' },
   onlineSlow: {
@@ -183,6 +181,4 @@ export const settings = {
   },
   hear: { zh: '试听{{name}}', en: 'Hear: {{name}}' },
   stopHearing: { zh: '停止试听{{name}}', en: 'Stop: {{name}}' },
-  muted: { zh: '已静音', en: 'Muted' },
-  unmute: { zh: '取消静音', en: 'Unmute' },
 } satisfies Strings;

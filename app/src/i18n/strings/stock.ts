@@ -1,7 +1,7 @@
 import type { Strings } from '../wording';
 
 export const stock = {
-  only: { zh: '只播这只股票', tw: '只播這檔股票', en: 'Broadcast this stock only' },
+  only: { zh: '只播这只股票', en: 'Broadcast this stock only' },
   stop: { zh: '停止播报', en: 'Stop broadcasting' },
   addAlert: { zh: '添加预警', en: 'Add alert' },
   addToWatchlist: { zh: '加入自选', en: 'Add to watchlist' },
@@ -31,8 +31,8 @@ export const stock = {
   },
   asList: { zh: '逐日数据', en: 'Day by day' },
   dayLine: {
-    zh: '开 {{open}}  高 {{high}}  低 {{low}}',
-    en: 'Open {{open}}  High {{high}}  Low {{low}}',
+    zh: '开\u00a0{{open}}  高\u00a0{{high}}  低\u00a0{{low}}',
+    en: 'Open\u00a0{{open}}  High\u00a0{{high}}  Low\u00a0{{low}}',
   },
   noBars: { zh: '暂无日线数据', en: 'No daily history' },
   outdatedBars: { zh: '日线数据不是最新的', en: 'The daily history is out of date' },
@@ -54,6 +54,6 @@ export const stock = {
   nicknameHint: { zh: '播报时用它代替股票名称', en: 'Said in place of the name' },
   nicknameTooLong: { zh: '最多{{most}}个字', en: 'Use at most {{most}} characters' },
   none: { zh: '未设置', en: 'None' },
-  hear: { zh: '试听', en: 'Hear it' },
+  hear: { zh: '试听', en: 'Preview' },
   remove: { zh: '从自选中删除', en: 'Remove from watchlist' },
 } satisfies Strings;

@@ -48,6 +48,7 @@ export function AlertEditorScreen({ route, navigation }: RouteProps<'AlertEditor
   const item = useAppSelector((state) => selectWatchItem(state, key));
   const siblings = useAppSelector((state) => selectAlertsOf(state, key));
   const stored = siblings.find((alert) => alert.id === id);
+  const unwatched = !item && !stored;
   const full = useAppSelector((state) => !stored && selectAlerts(state).length >= MAX_ALERTS);
 
   const { control, handleSubmit, formState } = useForm({
@@ -107,7 +108,7 @@ export function AlertEditorScreen({ route, navigation }: RouteProps<'AlertEditor
           />
         )
       }
-      footer={<Button label={saveLabel} disabled={full} onPress={() => void save()} />}
+      footer={<Button label={saveLabel} disabled={full || unwatched} onPress={() => void save()} />}
     >
       {full && (
         <Banner
@@ -116,6 +117,7 @@ export function AlertEditorScreen({ route, navigation }: RouteProps<'AlertEditor
           action={{ label: t('manage'), onPress: () => navigation.push('Alerts') }}
         />
       )}
+      {unwatched && <Banner title={t('needsStock')} />}
       {!!foreign && <Banner title={foreign} />}
       <Hero stockKey={key} />
       <PickerField
@@ -134,14 +136,8 @@ export function AlertEditorScreen({ route, navigation }: RouteProps<'AlertEditor
       {rule && (
         <EditorWarning {...standing} rule={rule} hasTwin={hasTwin} onChangeType={type.onChange} />
       )}
-      <OutlookCard
-        {...standing}
-        stock={item ?? stockId}
-        type={type.value}
-        rule={rule}
-        levels={history.levels}
-      />
-      <Stack gap="sm">
+      <Stack style={{ gap: 6 }}>
+        <Text variant="label">{t('repeat')}</Text>
         <Segments
           as="radios"
           label={t('repeat')}
@@ -149,10 +145,17 @@ export function AlertEditorScreen({ route, navigation }: RouteProps<'AlertEditor
           value={repeat.value}
           onChange={repeat.onChange}
         />
-        <Text variant="hint" tone="quiet" centered>
+        <Text variant="hint" tone="quiet">
           {t(`${repeat.value}_hint`)}
         </Text>
       </Stack>
+      <OutlookCard
+        {...standing}
+        stock={item ?? stockId}
+        type={type.value}
+        rule={rule}
+        levels={history.levels}
+      />
     </Screen>
   );
 }

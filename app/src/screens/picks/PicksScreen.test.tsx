@@ -63,7 +63,7 @@ it('says why a pick cannot join a full watchlist', async () => {
     }
   });
   await fireEvent.press(await screen.findByRole('button', { name: /^Add 浦发银行/ }));
-  expect(await screen.findByText(/holds 100 stocks/)).toBeTruthy();
+  expect(await screen.findByText(/is full at 100 stocks/)).toBeTruthy();
 });
 
 it('does not pass a failure off as a day with no picks', async () => {

@@ -77,20 +77,16 @@ export function PicksScreen() {
   return (
     <TabScreen
       title={t('title')}
-      header={
-        <>
-          <Banner title={t('disclaimer')} message={t('disclaimerDetail')} />
-          {clock?.live === false && (
-            <Inline>
-              <FeedBadge feed={clock.feed} />
-            </Inline>
-          )}
-        </>
-      }
+      header={<Banner title={t('disclaimer')} message={t('disclaimerDetail')} />}
     >
       <Section
         title={isToday ? t('today') : t('onDate', { date: latest })}
-        trailing={!!candidates.data?.length && <ReadAloud picks={candidates.data} />}
+        trailing={
+          <Inline wrap style={{ flexShrink: 1 }}>
+            <FeedBadge feed={clock?.feed} />
+            {!!candidates.data?.length && <ReadAloud picks={candidates.data} />}
+          </Inline>
+        }
         note={t('criteria')}
       >
         <PickList

@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../navigation/routes';
 
 export function SoundCheckScreen() {
   const t = useStrings('settings');
+  const player = useStrings('player');
   const navigation = useAppNavigation();
   const listener = useListener();
   const muted = useListenerView((view) => view.muted);
@@ -23,7 +24,7 @@ export function SoundCheckScreen() {
 
   const checking = !server || !online || !device;
   const faults = [
-    muted && t('muted'),
+    muted && player('muted'),
     quiet && t('quiet'),
     !server?.well && t('server'),
     !online?.well && t('onlineVoice'),
@@ -60,9 +61,9 @@ export function SoundCheckScreen() {
           <Row
             icon={VolumeX}
             tone="caution"
-            title={t('muted')}
+            title={player('muted')}
             hint={t('quietNowHint')}
-            value={t('unmute')}
+            value={player('unmute')}
             onPress={() => listener.setMuted(false)}
           />
         )}

@@ -19,6 +19,7 @@ import { addStock, selectWatchItem } from '../../features/watchlist/watchlistSli
 import { useScript, useStrings } from '../../i18n';
 import type { RouteProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useLargeText } from '../../theme';
 
 export function StockDetailScreen({ route, navigation }: RouteProps<'StockDetail'>) {
   const { key } = route.params;
@@ -28,6 +29,8 @@ export function StockDetailScreen({ route, navigation }: RouteProps<'StockDetail
   const { removeWithUndo, sayFull } = useWatchlistEdits();
   const item = useAppSelector((state) => selectWatchItem(state, key));
   const quote = useQuote(key);
+  // Large buttons that stayed at the foot would leave little room for anything else.
+  const actionsScroll = useLargeText() && !!item;
   const stock = idOf(key);
   const name = item?.name ?? quote?.name ?? stock.code;
 
@@ -60,9 +63,10 @@ export function StockDetailScreen({ route, navigation }: RouteProps<'StockDetail
       showsMarket
       title={script(name)}
       subtitle={tickerOf(stock)}
-      footer={item ? watchedActions : addAction}
+      footer={!actionsScroll && (item ? watchedActions : addAction)}
     >
       <Hero stockKey={key} />
+      {actionsScroll && watchedActions}
       <HistoryChart stockKey={key} />
       <QuoteFields stockKey={key} />
       {item && (

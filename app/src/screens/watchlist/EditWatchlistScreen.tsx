@@ -1,7 +1,8 @@
 import { keyOf } from '@stock-voice-alert/core/market';
+import Headphones from 'lucide-react-native/icons/headphones';
 import Import from 'lucide-react-native/icons/import';
 import Trash from 'lucide-react-native/icons/trash';
-import { Button, IconButton, ReorderList, Screen } from '../../components/common';
+import { Button, EmptyState, IconButton, ReorderList, Screen } from '../../components/common';
 import { Row, Text } from '../../components/design';
 import { tickerOf } from '../../components/market/figures';
 import { useWatchlistEdits } from '../../components/watchlist/useWatchlistEdits';
@@ -30,9 +31,17 @@ export function EditWatchlistScreen() {
       }
       actions={<Button small variant="plain" label={common('done')} onPress={navigation.goBack} />}
     >
-      <Text variant="hint" tone="quiet">
-        {t(items.length > 0 ? 'editHint' : 'empty')}
-      </Text>
+      {items.length > 0 ? (
+        <Text variant="hint" tone="quiet">
+          {t('editHint')}
+        </Text>
+      ) : (
+        <EmptyState
+          icon={Headphones}
+          title={t('empty')}
+          action={{ label: t('findStock'), onPress: () => navigation.navigate('Search') }}
+        />
+      )}
       <ReorderList
         items={items}
         keyOf={keyOf}

@@ -21,7 +21,7 @@ it('adds only as many as there is room for, and lets the user choose which', asy
   await fireEvent.press(screen.getByRole('button', { name: 'Preview' }));
 
   expect(await screen.findByText('A watchlist holds 100 stocks')).toBeTruthy();
-  expect(screen.getByText('On your list')).toBeTruthy();
+  expect(screen.getByText('Added')).toBeTruthy();
   expect(screen.getByRole('checkbox', { name: /601002/ })).toBeDisabled();
   await fireEvent.press(screen.getByRole('checkbox', { name: /601001/ }));
   await fireEvent.press(screen.getByRole('checkbox', { name: /601002/ }));

@@ -112,7 +112,7 @@ it.each([
   ['Broadcast settings', 'BroadcastSettings'],
   ['Alerts', 'Alerts'],
   ['Channels', 'Channels'],
-  ['Import or export', 'ImportWatchlist'],
+  ['Import and export', 'ImportWatchlist'],
 ])('reaches %s in one tap', async (name, destination) => {
   const { route } = await show();
   await userEvent.press(screen.getByRole('button', { name }));

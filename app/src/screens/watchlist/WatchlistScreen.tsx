@@ -1,16 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { keyOf } from '@stock-voice-alert/core/market';
-import { MAX_WATCH_ITEMS } from '@stock-voice-alert/core/model';
+import { MAX_WATCH_ITEMS, type WatchItem } from '@stock-voice-alert/core/model';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Headphones from 'lucide-react-native/icons/headphones';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ComponentRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, IconButton, useListPadding } from '../../components/common';
 import { Inline, Stack, Text } from '../../components/design';
 import { MarketStatus } from '../../components/market/MarketStatus';
+import { LiftedRow, type ShowLifted } from '../../components/watchlist/LiftedRow';
 import { OnlyBanner } from '../../components/watchlist/OnlyBanner';
 import { Shortcuts } from '../../components/watchlist/Shortcuts';
+import { useRowDrag } from '../../components/watchlist/useRowDrag';
+import { useWatchlistEdits } from '../../components/watchlist/useWatchlistEdits';
 import { WatchRow } from '../../components/watchlist/WatchRow';
 import { selectWatchlist } from '../../features/watchlist/watchlistSlice';
 import { useStrings } from '../../i18n';
@@ -27,7 +30,17 @@ export function WatchlistScreen() {
   const total = items.length;
   const search = () => navigation.navigate('Search');
   const transfer = () => navigation.navigate('ImportWatchlist');
-  const edit = useCallback(() => navigation.navigate('EditWatchlist'), [navigation]);
+  const edit = () => navigation.navigate('EditWatchlist');
+  const list = useRef<FlashListRef<WatchItem>>(null);
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  const showLifted = useRef<ShowLifted>(null);
+  const drag = useRowDrag({
+    list,
+    frame,
+    covered: padding.paddingBottom,
+    show: (lifted) => showLifted.current?.(lifted),
+    onDrop: useWatchlistEdits().move,
+  });
   return (
     <TabScreen
       title={t('title')}
@@ -35,50 +48,60 @@ export function WatchlistScreen() {
       leading={<IconButton icon={Plus} label={t('add')} onPress={search} />}
       actions={total > 0 && <IconButton icon={ArrowDownUp} label={t('edit')} onPress={edit} />}
     >
-      <FlashList
-        data={items}
-        keyExtractor={keyOf}
-        contentContainerStyle={padding}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item, index }) => (
-          <WatchRow item={item} index={index} total={total} onEdit={edit} />
-        )}
-        ListHeaderComponent={
-          <Stack gap="md" style={styles.header}>
-            <Shortcuts />
-            <OnlyBanner />
-            <Stack style={styles.inset}>
-              <MarketStatus keys={items.map(keyOf)} />
+      <View ref={frame} style={styles.frame}>
+        <FlashList
+          ref={list}
+          data={items}
+          keyExtractor={keyOf}
+          contentContainerStyle={padding}
+          maintainVisibleContentPosition={{ disabled: true }}
+          renderItem={({ item, index }) => (
+            <WatchRow item={item} index={index} total={total} drag={drag} />
+          )}
+          ListHeaderComponent={
+            <Stack gap="md" style={styles.header}>
+              <Shortcuts />
+              <OnlyBanner />
+              <Stack style={styles.inset}>
+                <MarketStatus keys={items.map(keyOf)} />
+              </Stack>
             </Stack>
-          </Stack>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon={Headphones}
-            title={t('empty')}
-            message={t('emptyHint')}
-            action={{ label: t('findStock'), onPress: search }}
-          >
-            <Button small variant="plain" label={t('importList')} onPress={transfer} />
-          </EmptyState>
-        }
-        ListFooterComponent={
-          total > 0 ? (
-            <Inline spread wrap style={styles.footer}>
-              <Text variant="caption" tone="quiet">
-                {t('count', { count: total, most: MAX_WATCH_ITEMS })}
-              </Text>
-              <Button small variant="plain" label={t('transfer')} onPress={transfer} />
-            </Inline>
-          ) : null
-        }
-      />
+          }
+          ListEmptyComponent={
+            <EmptyState
+              icon={Headphones}
+              title={t('empty')}
+              message={t('emptyHint')}
+              action={{ label: t('findStock'), onPress: search }}
+            >
+              <Button small variant="plain" label={t('importList')} onPress={transfer} />
+            </EmptyState>
+          }
+          ListFooterComponent={
+            total > 0 ? (
+              <Stack style={styles.footer}>
+                <Text variant="hint" tone="quiet">
+                  {t(total > 1 ? 'gestures' : 'swipe')}
+                </Text>
+                <Inline spread wrap>
+                  <Text variant="caption" tone="quiet">
+                    {t('count', { count: total, most: MAX_WATCH_ITEMS })}
+                  </Text>
+                  <Button small variant="plain" label={t('transfer')} onPress={transfer} />
+                </Inline>
+              </Stack>
+            ) : null
+          }
+        />
+        <LiftedRow ref={showLifted} items={items} />
+      </View>
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   header: { paddingBottom: space.sm },
   inset: { paddingHorizontal: space.xs },
-  footer: { paddingTop: space.xs, paddingLeft: space.md },
+  footer: { paddingTop: 12, paddingLeft: space.xs },
 });
