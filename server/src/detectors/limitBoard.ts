@@ -1,6 +1,7 @@
 import { fromMills } from '@stock-voice-alert/core/market';
+import { fiveLevelShares } from '../feed/quoteRules';
 import type { Reading } from './reading';
-import { atLimit, fiveLevelShares, sharesAt, type Side } from './side';
+import { atLimit, sharesAt, type Side } from './side';
 
 /** A stock's day at one of its two limits. Times are on the reading's clock. */
 export interface LimitBoard {

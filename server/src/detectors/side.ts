@@ -53,9 +53,3 @@ export function sharesAt(book: Book | undefined, price: number): number {
   const best = book?.[0];
   return best && toMills(best[0]) === price ? best[1] : 0;
 }
-
-export function fiveLevelShares(book: Book | undefined = []): number {
-  let shares = 0;
-  for (let level = 0; level < 5; level++) shares += book[level]?.[1] ?? 0;
-  return shares;
-}

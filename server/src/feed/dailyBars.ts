@@ -12,7 +12,10 @@ export interface SourceBar extends Bar {
 
 /** Oldest first, one bar a date. A later list wins. */
 export function mergeBars(...lists: (readonly SourceBar[])[]): SourceBar[] {
-  const byDate = new Map(lists.flat().map((bar) => [bar.date, bar]));
+  const all = ([] as SourceBar[]).concat(...lists);
+  // They nearly always are in order, and a whole market's are merged each morning.
+  if (all.every((bar, index) => (all[index - 1]?.date ?? '') < bar.date)) return all;
+  const byDate = new Map(all.map((bar) => [bar.date, bar]));
   return [...byDate.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
 }
 

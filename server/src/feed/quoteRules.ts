@@ -38,8 +38,11 @@ export function impossibility(quote: Quote): string | undefined {
     : undefined;
 }
 
-const sharesOf = (side: Quote['bids'] = []) =>
-  side.slice(0, BOOK_LEVELS).reduce((sum, [, shares]) => sum + shares, 0);
+export function fiveLevelShares(book: Quote['bids'] = []): number {
+  let shares = 0;
+  for (let level = 0; level < BOOK_LEVELS; level++) shares += book[level]?.[1] ?? 0;
+  return shares;
+}
 
 export interface Known {
   listing: Listing;
@@ -114,7 +117,7 @@ export function completed(given: Quote, stamped: number, seq: number, known: Kno
 
 function completeRatios(quote: Quote, stamped: number, { usualVolume }: Known): void {
   const { volume, floatShares } = quote;
-  const [bid, ask] = [sharesOf(quote.bids), sharesOf(quote.asks)];
+  const [bid, ask] = [fiveLevelShares(quote.bids), fiveLevelShares(quote.asks)];
   if (quote.bids && quote.asks && bid + ask > 0) {
     quote.orderRatio ??= roundTo(((bid - ask) / (bid + ask)) * 100, 2);
   }

@@ -1,8 +1,9 @@
 import { boardOf, tickMills, toMills } from '@stock-voice-alert/core/market';
 import { lots } from '@stock-voice-alert/core/phrasing';
+import { fiveLevelShares } from '../../feed/quoteRules';
 import { floatOf, type Reading } from '../reading';
 import { EVERY_TIME, type Row } from '../rule';
-import { atLimit, DOWN, fiveLevelShares, moved, touchedLimit, UP, type Side } from '../side';
+import { atLimit, DOWN, moved, touchedLimit, UP, type Side } from '../side';
 import type { StockDay } from '../stockDay';
 import { THRESHOLDS } from '../thresholds';
 import { opened, seal, sealed, WITH_A_QUEUE } from './limitRadar';
