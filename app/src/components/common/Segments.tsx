@@ -55,7 +55,7 @@ const useStyles = makeStyles((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.sheet,
   },

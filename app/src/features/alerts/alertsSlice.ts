@@ -52,8 +52,7 @@ export const { pauseAlert, removeAlert, replaceAlerts } = alertsSlice.actions;
 
 export const selectAlerts = (state: RootState): Alert[] => state.alerts;
 
-export const selectAlert = (state: RootState, id: string): Alert | undefined =>
-  withId(state.alerts, id);
+const selectAlert = (state: RootState, id: string): Alert | undefined => withId(state.alerts, id);
 
 export const selectAlertsOf = createSelector(
   [selectAlerts, (_: RootState, key: StockKey) => key],

@@ -16,7 +16,7 @@ import { MARKET } from '../market/marketCache';
 const picksSchema = z.array(latePickSchema);
 const REFRESH_MS = 5000;
 
-export const picksKey = (date: string) => [MARKET, 'picks', date] as const;
+const picksKey = (date: string) => [MARKET, 'picks', date] as const;
 
 /** A day's picks, kept fresh while the screen is in front. */
 export function usePicks(date: string) {

@@ -14,7 +14,6 @@ export const alerts = {
     zh: '先把股票加入自选，再为它设预警。',
     en: 'Add a stock to your watchlist, then set one on it.',
   },
-  findStock: { zh: '搜索股票', en: 'Find a stock' },
   show: { zh: '按状态筛选', en: 'Filter by state' },
   ALL: { zh: '全部', en: 'All' },
   ACTIVE: { zh: '监控中', en: 'Active' },

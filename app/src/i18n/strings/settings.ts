@@ -143,7 +143,6 @@ export const settings = {
     en: '{{count}} things need attention',
     enOne: '1 thing needs attention',
   },
-  notifications: { zh: '系统通知', en: 'System notifications' },
   server: { zh: '服务器', en: 'Server' },
   serverWell: { zh: '连接正常，响应{{ms}}毫秒。', en: 'Answered in {{ms}} ms.' },
   serverStale: {

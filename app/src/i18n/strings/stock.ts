@@ -3,9 +3,7 @@ import type { Strings } from '../wording';
 export const stock = {
   only: { zh: '只播这只股票', en: 'Broadcast this stock only' },
   stop: { zh: '停止播报', en: 'Stop broadcasting' },
-  addAlert: { zh: '添加预警', en: 'Add alert' },
   addToWatchlist: { zh: '加入自选', en: 'Add to watchlist' },
-  alerts: { zh: '预警', en: 'Alerts' },
   quote: { zh: '行情', en: 'Quote' },
   sector: { zh: '板块', en: 'Sector' },
   flows: { zh: '资金流向', en: 'Money flow' },

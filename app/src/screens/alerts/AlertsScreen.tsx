@@ -54,6 +54,7 @@ const renderLine = ({ item }: { item: Line }) =>
 
 export function AlertsScreen() {
   const t = useStrings('alerts');
+  const list = useStrings('watchlist');
   const script = useScript();
   const navigation = useAppNavigation();
   const padding = useListPadding();
@@ -91,7 +92,7 @@ export function AlertsScreen() {
     : {
         title: t('empty'),
         message: t(keys.length > 0 ? 'emptyHint' : 'needsStock'),
-        action: { label: t(keys.length > 0 ? 'add' : 'findStock'), onPress: add },
+        action: { label: keys.length > 0 ? t('add') : list('findStock'), onPress: add },
       };
 
   return (

@@ -16,6 +16,7 @@ import { useAppNavigation } from '../../navigation/routes';
 export function SoundCheckScreen() {
   const t = useStrings('settings');
   const player = useStrings('player');
+  const account = useStrings('account');
   const navigation = useAppNavigation();
   const listener = useListener();
   const muted = useListenerView((view) => view.muted);
@@ -29,7 +30,7 @@ export function SoundCheckScreen() {
     !server?.well && t('server'),
     !online?.well && t('onlineVoice'),
     !device?.well && t('device'),
-    cannotNotify && t('notifications'),
+    cannotNotify && account('permission'),
   ].filter(Boolean);
 
   return (

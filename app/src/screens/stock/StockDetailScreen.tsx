@@ -24,6 +24,7 @@ import { useLargeText } from '../../theme';
 export function StockDetailScreen({ route, navigation }: RouteProps<'StockDetail'>) {
   const { key } = route.params;
   const t = useStrings('stock');
+  const alerts = useStrings('alerts');
   const script = useScript();
   const dispatch = useAppDispatch();
   const { removeWithUndo, sayFull } = useWatchlistEdits();
@@ -42,7 +43,7 @@ export function StockDetailScreen({ route, navigation }: RouteProps<'StockDetail
         <Button
           small
           icon={BellPlus}
-          label={t('addAlert')}
+          label={alerts('add')}
           onPress={() => navigation.navigate('AlertEditor', { key })}
           style={styles.action}
         />
@@ -70,7 +71,7 @@ export function StockDetailScreen({ route, navigation }: RouteProps<'StockDetail
       <HistoryChart stockKey={key} />
       <QuoteFields stockKey={key} />
       {item && (
-        <Section title={t('alerts')}>
+        <Section title={alerts('title')}>
           <StockAlerts stockKey={key} />
         </Section>
       )}
