@@ -36,7 +36,8 @@ export class VirtualServer implements Feed {
 
   publish({ quotes, events, news }: Moment): void {
     for (const quote of quotes) {
-      this.latest.set(keyOf(quote), { ...quote, seq: ++this.seq });
+      // With the new field first, every copy shares one shape and is several times faster to read.
+      this.latest.set(keyOf(quote), { seq: ++this.seq, ...quote });
       this.feedTime = Math.max(this.feedTime, Date.parse(quote.time));
     }
     for (const event of events) this.allEvents.push({ ...event, seq: ++this.seq });
