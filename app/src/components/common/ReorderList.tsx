@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { use, useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { useStrings } from '../../i18n';
@@ -65,7 +65,12 @@ export function ReorderList<T>({
   const [pressed, setPressed] = useState<T>();
   const dragged = useRef(false);
   // Dragging needs every row mounted, which is slow. Plain rows hold the place until it is ready.
-  const draggable = useDeferredValue(true, items.length <= FIRST_ROWS);
+  // A deferred render would not do, since every new quote starts it again.
+  const [draggable, setDraggable] = useState(items.length <= FIRST_ROWS);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setDraggable(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
 
   const placeOf = (item: T): Place => {
     const index = items.findIndex((other) => keyOf(other) === keyOf(item));

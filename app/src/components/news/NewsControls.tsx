@@ -44,9 +44,9 @@ export function NewsControls({ kind, onCatchUp }: NewsControlsProps) {
           onChange={(on) => dispatch(changeNews({ readAloud: on ? [...others, kind] : others }))}
         />
       </RowGroup>
-      <Inline wrap spread>
+      <Inline wrap style={styles.line}>
         {kind === 'LIVE' && (
-          <Inline wrap gap="xs">
+          <Inline wrap gap="xs" style={styles.buttons}>
             <Button
               small
               variant="secondary"
@@ -71,4 +71,8 @@ export function NewsControls({ kind, onCatchUp }: NewsControlsProps) {
   );
 }
 
-const styles = StyleSheet.create({ controls: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({
+  controls: { paddingBottom: space.sm },
+  line: { justifyContent: 'flex-end' },
+  buttons: { flexGrow: 1, flexShrink: 1 },
+});

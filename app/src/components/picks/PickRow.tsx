@@ -41,7 +41,7 @@ export function PickRow({ pick }: { pick: LatePick }) {
         trailing={
           <Stack style={styles.figures}>
             <Figure>{priceText(pick, pick.pickPrice)}</Figure>
-            <Text variant="hint" tone="quiet">
+            <Text variant="hint" tone="quiet" style={{ textAlign: 'right' }}>
               {t('pickedAt', { time: beijingMinute(Date.parse(pick.time)) })}
             </Text>
           </Stack>
@@ -67,6 +67,6 @@ export function PickRow({ pick }: { pick: LatePick }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', gap: 2 },
+  figures: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
   tags: { paddingHorizontal: space.md, paddingBottom: 12 },
 });

@@ -1,5 +1,4 @@
+type HoldScrolling = (frame: unknown, isHeld: () => boolean) => (() => void) | undefined;
+
 /** On a phone, the drag itself takes the touch away from the list. */
-export const holdScrolling =
-  (_frame: unknown, _isHeld: () => boolean): (() => void) =>
-  () =>
-    undefined;
+export const holdScrolling: HoldScrolling = () => undefined;
