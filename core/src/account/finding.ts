@@ -23,8 +23,8 @@ export const occurrenceOf = (finding: Finding) =>
   'trigger' in finding ? finding.trigger : finding.adjustment;
 
 export function logEntryOf(finding: Finding, tongue: Tongue): LogEntry {
-  const { name, quote } = finding;
-  return logEntryFor(occurrenceOf(finding), { ...quote, name }, quote, tongue);
+  const { name, quote, feed } = finding;
+  return { ...logEntryFor(occurrenceOf(finding), { ...quote, name }, quote, tongue), feed };
 }
 
 /** A row of `GET /triggers`. */

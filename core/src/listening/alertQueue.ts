@@ -160,7 +160,13 @@ export class AlertQueue {
   private entryFor(what: Trigger | Adjustment): LogEntry {
     const { situation } = this;
     const key = keyOf(what);
-    return logEntryFor(what, situation.named(key), situation.currentQuote(key), situation.tongue);
+    const entry = logEntryFor(
+      what,
+      situation.named(key),
+      situation.currentQuote(key),
+      situation.tongue,
+    );
+    return { ...entry, feed: situation.clock?.feed };
   }
 
   private admit(unheard: Unheard, refusal?: Outcome): void {

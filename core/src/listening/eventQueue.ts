@@ -192,6 +192,7 @@ export class EventQueue {
       days,
       name,
       text,
+      feed: this.situation.clock?.feed,
       source: 'event',
       spoken: false,
     };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { feedKindSchema } from './clock';
 import { codeSchema, instantSchema, marketSchema } from './common';
 import { channelSchema } from './event';
 
@@ -27,6 +28,8 @@ export const logEntrySchema = z.object({
   text: z.string(),
   spoken: z.boolean(),
   reason: z.enum(UNSPOKEN_REASONS).optional(),
+  /** The kind of market that it came from, so that a simulated row stays labelled. */
+  feed: feedKindSchema.optional(),
   channel: channelSchema.optional(),
   code: codeSchema.optional(),
   market: marketSchema.optional(),

@@ -20,7 +20,7 @@ import { useSaying, useTongue } from '../../features/listening/useSaying';
 import { useLabel, useScript, useStrings } from '../../i18n';
 import { makeStyles, space } from '../../theme';
 import { IconButton } from '../common';
-import { Badge, Figure, Icon, Inline, Text } from '../design';
+import { Badge, FeedBadge, Figure, Icon, Inline, Text } from '../design';
 import { tickerOf } from '../market/figures';
 
 function kindOf({ channel, type }: LogEntry): Label | undefined {
@@ -62,6 +62,7 @@ export const LogRow = memo(function LogRow({ entry }: { entry: LogEntry }) {
               {market ? tickerOf({ code, market }) : code}
             </Text>
           )}
+          <FeedBadge feed={entry.feed} />
         </Inline>
         <Text>{script(text)}</Text>
         {!spoken && (

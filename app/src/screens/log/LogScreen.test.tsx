@@ -17,6 +17,7 @@ const entries = [
     source: 'event',
     channel: 'STOCK',
     type: 'ROCKET_LAUNCH',
+    feed: 'demo',
   }),
   entry('已除权', '2026-03-02T09:25:00', { source: 'status', type: 'EX_DIVIDEND' }),
 ];
@@ -33,6 +34,11 @@ it('shows the newest first, by day, with why one was not spoken', async () => {
   expect(shown()).toEqual(['火箭发射', '已除权', '跌到9元']);
   for (const words of ['Today', '2026-02-27', 'Rocket launch', 'Not spoken: the app was closed'])
     expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+it('labels only the rows that came from simulated prices', async () => {
+  await open();
+  expect(screen.getAllByText('Simulated prices')).toHaveLength(1);
 });
 
 it('filters by channel, and replays an entry after its time', async () => {

@@ -6,12 +6,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, EmptyState, IconButton, useListPadding } from '../../components/common';
-import { CardSlice, FeedBadge, Inline, Text } from '../../components/design';
+import { CardSlice, Text } from '../../components/design';
 import { LogRow } from '../../components/log/LogRow';
 import { useAskFirst } from '../../context';
 import { LOG_FILTERS, logLines, type LogFilter, type LogLine } from '../../features/log/logLines';
 import { clearLog, MAX_LOG_ENTRIES, selectLog } from '../../features/log/logSlice';
-import { useMarketClock, useMarketNow } from '../../features/market/hooks';
+import { useMarketNow } from '../../features/market/hooks';
 import { useLabel, useStrings } from '../../i18n';
 import { useAppNavigation } from '../../navigation/routes';
 import { TabScreen } from '../../navigation/TabScreen';
@@ -21,23 +21,19 @@ import { space, useGutter } from '../../theme';
 /** Scrolled further than this, the list holds still when entries arrive. */
 const AT_THE_TOP = 24;
 
-function DayHeading({ instant, first }: { instant: number; first: boolean }) {
-  const feed = useMarketClock()?.feed;
+function DayHeading({ instant }: { instant: number }) {
   const t = useStrings('log');
   const daysAgo = dayNumber(useMarketNow(60_000)) - dayNumber(instant);
   return (
-    <Inline spread wrap style={styles.day}>
-      <Text variant="label" tone="quiet" role="heading" aria-level={2}>
-        {daysAgo === 0 ? t('today') : daysAgo === 1 ? t('yesterday') : beijingDate(instant)}
-      </Text>
-      {first && <FeedBadge feed={feed} />}
-    </Inline>
+    <Text variant="label" tone="quiet" role="heading" aria-level={2} style={styles.day}>
+      {daysAgo === 0 ? t('today') : daysAgo === 1 ? t('yesterday') : beijingDate(instant)}
+    </Text>
   );
 }
 
-const renderLine = ({ item, index }: { item: LogLine; index: number }) =>
+const renderLine = ({ item }: { item: LogLine }) =>
   typeof item === 'number' ? (
-    <DayHeading instant={item} first={index === 0} />
+    <DayHeading instant={item} />
   ) : (
     <CardSlice first={item.first} last={item.last}>
       <LogRow entry={item.entry} />
