@@ -12,7 +12,8 @@ export const lowOf = (quote: Quote): number =>
 
 /** The range seen never narrows within a day, so a feed that wavers cannot show one touch twice. */
 export function widened(seen: Seen | undefined, quote: Quote, day: number): Seen {
-  const [high, low] = [highOf(quote), lowOf(quote)];
+  const high = highOf(quote);
+  const low = lowOf(quote);
   if (seen?.day !== day) return { day, high, low };
   if (high <= seen.high && low >= seen.low) return seen;
   return { day, high: Math.max(high, seen.high), low: Math.min(low, seen.low) };

@@ -101,11 +101,10 @@ function newCrosses(
   const folded = wanted.length > 0 ? levels.folded : undefined;
   const today = folded && levels.oscillatorsAt(quote, scratch);
   if (!folded || !today) return NONE;
-  const crossed = sidesOf(today, folded.count) & ~sidesOf(folded.last, folded.count);
+  let crossed = sidesOf(today, folded.count) & ~sidesOf(folded.last, folded.count);
+  if (crossed !== 0) for (const type of reported) crossed &= ~(1 << CROSSES.indexOf(type as Cross));
   if (crossed === 0) return NONE;
-  return CROSSES.filter(
-    (type, bit) => crossed & (1 << bit) && !reported.includes(type) && wanted.includes(type),
-  );
+  return CROSSES.filter((type, bit) => crossed & (1 << bit) && wanted.includes(type));
 }
 
 export interface Signals {

@@ -1,4 +1,4 @@
-import { AUCTION_MATCHES, dayNumber, LAST_PRINT_BEFORE, timeOfDay } from '../calendar';
+import { AUCTION_MATCHES, dayNumber, LAST_PRINT_BEFORE, startOfDay } from '../calendar';
 import type { Quote, StockId } from '../model';
 import { boardOf } from './identity';
 
@@ -53,12 +53,6 @@ export const isOfToday = (quote: Quote, now: number): boolean =>
 
 /** A real trade of today, from the 09:25 match to the closing print. Only these are judged. */
 export function isTradeOfToday(quote: Quote, now: number): boolean {
-  const stamped = stampOf(quote);
-  const time = timeOfDay(stamped);
-  return (
-    dayNumber(stamped) === dayNumber(now) &&
-    time >= AUCTION_MATCHES &&
-    time < LAST_PRINT_BEFORE &&
-    hasTraded(quote)
-  );
+  const time = stampOf(quote) - startOfDay(now);
+  return time >= AUCTION_MATCHES && time < LAST_PRINT_BEFORE && hasTraded(quote);
 }
