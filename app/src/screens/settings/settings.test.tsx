@@ -28,6 +28,8 @@ async function open(broadcast, stocks = 0) {
   }));
   const state = { watchlist, settings: settingsSchema.parse({ broadcast }) };
   const opened = await renderScreen(BroadcastSettingsScreen, { state });
+  // The last items are drawn a frame after the first.
+  await screen.findByRole('checkbox', { name: /Small order flow/ }, { timeout: 30_000 });
   return { ...opened, settings: () => opened.store.getState().settings.broadcast };
 }
 
