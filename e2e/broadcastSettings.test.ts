@@ -39,8 +39,14 @@ test('items are read as they were ticked and dragged', async ({ serve, open, pag
   await expect(page.getByTestId('sample')).toHaveText('浦发银行，最高12.4元，12.34元，涨2.15%');
 
   const [price, change] = [button(page, /^调整现价/), button(page, /^调整涨跌幅/)];
-  await change.evaluate((handle) => handle.scrollIntoView({ block: 'center' }));
-  await change.hover();
+  // The rows may still be gliding to their new places, and hovering one that moves scrolls the page.
+  await expect(async () => {
+    await change.evaluate((handle) => handle.scrollIntoView({ block: 'center' }));
+    await change.hover();
+    const [above, below] = [await price.boundingBox(), await change.boundingBox()];
+    expect(above?.y).toBeGreaterThan(200);
+    expect(below?.y).toBeLessThan(450);
+  }).toPass();
   const target = await price.boundingBox();
   await page.mouse.down();
   await page.mouse.move(Number(target?.x) + 22, Number(target?.y) + 10, { steps: 20 });
