@@ -66,7 +66,8 @@ function atPrice(mills: number, direction: Direction): Condition {
   return { price: fromMills(mills), trip };
 }
 
-const pastPrice = (mills: number, direction: Direction): Condition => ({
+/** The condition of a level, in mills, that must be passed and not just reached. */
+export const pastPrice = (mills: number, direction: Direction): Condition => ({
   price: fromMills(mills),
   trip: beyond(mills, direction),
 });

@@ -1,4 +1,11 @@
-export { directionOf, isPriceLevel, measure, verdictOn } from './conditions';
+export {
+  conditionOf,
+  directionOf,
+  isPriceLevel,
+  measure,
+  pastPrice,
+  verdictOn,
+} from './conditions';
 export type { AlertRule, Obstacle } from './conditions';
 export { basisOf } from './exDividend';
 export * from './judge';

@@ -1,4 +1,4 @@
-import { conditionOf, directionOf, verdictOn, type AlertRule } from '../alerts/conditions';
+import { conditionOf, directionOf, verdictOn, type AlertRule } from '../alerts';
 import type { DayLevels } from '../indicators';
 import { fromMills, roundTo, tickMills } from '../market';
 import { levelOf, type AlertType, type Quote, type StockId, type Tongue } from '../model';

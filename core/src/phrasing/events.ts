@@ -1,4 +1,4 @@
-import type { Breakout } from '../alerts';
+import { pastPrice, type Breakout } from '../alerts';
 import { toMills } from '../market';
 import { eventLabel, type Direction, type MarketEvent, type Quote, type Tongue } from '../model';
 import { alertSentence } from './alerts';
@@ -47,7 +47,7 @@ export function breakoutSentence(
 ): string {
   const { direction, days, level, touched } = breakout;
   const type = direction === 'up' ? 'N_DAY_HIGH' : 'N_DAY_LOW';
-  const condition = { price: level, trip: toMills(level) + (direction === 'up' ? 1 : -1) };
+  const condition = pastPrice(toMills(level), direction);
   return alertSentence({
     stock,
     quote,
