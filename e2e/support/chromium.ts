@@ -1,21 +1,12 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-
-const onPath = () =>
-  (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
-    .find((file) => existsSync(file));
+import { findChromium } from '../../scripts/chromium.js';
 
 /** CHROME_PATH, else a Chromium on the PATH, else Playwright's own. It can reach only loopback. */
 export const launchOptions = (
   autoplay:
     'no-user-gesture-required' | 'document-user-activation-required' = 'no-user-gesture-required',
 ): LaunchOptions => ({
-  executablePath: process.env.CHROME_PATH || onPath(),
+  executablePath: findChromium(),
   args: [
     `--autoplay-policy=${autoplay}`,
     '--disable-background-networking',
